@@ -1,0 +1,47 @@
+import {z} from 'zod';
+import {weightKgSchema} from '../setValues.js';
+import {MAX_INSTRUCTION_LENGTH, MAX_INSTRUCTIONS, MAX_MACHINE_NUMBER} from '../sizeLimits.js';
+import {EQUIPMENT_NAMES, MUSCLES} from '../vocabulary.js';
+import {
+  areDistinct,
+  choiceSchema,
+  idSchema,
+  nameSchema,
+  requiredTextSchema,
+  switchSchema,
+  wholeNumberSchema,
+} from './fields.js';
+
+const linesSchema = what =>
+  z
+    .array(requiredTextSchema(what, MAX_INSTRUCTION_LENGTH), 'This must be a list of lines.')
+    .max(MAX_INSTRUCTIONS, `Use at most ${MAX_INSTRUCTIONS} lines.`);
+
+export const machineSchema = z.object({
+  number: wholeNumberSchema('The machine number', 1, MAX_MACHINE_NUMBER),
+  name: nameSchema("The machine's name"),
+  photoKey: idSchema.nullish(),
+  active: switchSchema('Active').optional(),
+});
+
+export const machineChangeSchema = machineSchema.partial();
+
+export const exerciseSchema = z.object({
+  name: nameSchema("The exercise's name"),
+  primaryMuscle: choiceSchema('The primary muscle', MUSCLES),
+  machineId: idSchema.nullish(),
+  secondaryMuscles: z
+    .array(choiceSchema('A secondary muscle', MUSCLES), 'Secondary muscles must be a list.')
+    .refine(areDistinct, 'A secondary muscle is listed twice.')
+    .optional(),
+  steps: linesSchema('A step').optional(),
+  attentionPoints: linesSchema('An attention point').optional(),
+  equipment: choiceSchema('The equipment', EQUIPMENT_NAMES).optional(),
+  weightStepKg: weightKgSchema.refine(kg => kg > 0, 'The weight step must be above 0.').nullish(),
+  barWeightKg: weightKgSchema.nullish(),
+  active: switchSchema('Active').optional(),
+});
+
+export const exerciseChangeSchema = exerciseSchema.partial();
+
+export const labelsSchema = z.object({machineId: idSchema.nullish()});

@@ -1,0 +1,88 @@
+import {z} from 'zod';
+import {repsSchema, weightKgSchema} from '../setValues.js';
+import {
+  MAX_ITEMS_PER_DAY,
+  MAX_NOTE_LENGTH,
+  MAX_PLAN_DAYS,
+  MAX_REST_SEC,
+  MAX_SETS_PER_ITEM,
+} from '../sizeLimits.js';
+import {GOAL_NAMES, MUSCLES} from '../vocabulary.js';
+import {
+  areDistinct,
+  choiceSchema,
+  counterSchema,
+  idSchema,
+  nameSchema,
+  orNull,
+  switchSchema,
+  textSchema,
+  wholeNumberSchema,
+} from './fields.js';
+
+const restSchema = what => wholeNumberSchema(`${what} in seconds`, 0, MAX_REST_SEC);
+
+export const planItemSchema = z
+  .object({
+    id: idSchema,
+    exerciseId: idSchema,
+    sets: wholeNumberSchema('Sets', 1, MAX_SETS_PER_ITEM),
+    repsMin: repsSchema,
+    repsMax: repsSchema,
+    targetWeightKg: orNull(weightKgSchema),
+    restSec: restSchema('Rest'),
+    note: orNull(textSchema('The note', MAX_NOTE_LENGTH)),
+    supersetWithNext: switchSchema('Superset').default(false),
+  })
+  .refine(item => item.repsMin <= item.repsMax, {
+    path: ['repsMax'],
+    error: "The most reps can't be below the fewest.",
+  });
+
+export const planDaySchema = z.object({
+  id: idSchema,
+  label: nameSchema("The day's name"),
+  items: z
+    .array(planItemSchema, 'A day needs a list of exercises.')
+    .max(MAX_ITEMS_PER_DAY, `A day can have at most ${MAX_ITEMS_PER_DAY} exercises.`),
+});
+
+const planDaysSchema = z
+  .array(planDaySchema, 'A plan needs a list of days.')
+  .min(1, 'A plan needs at least one day.')
+  .max(MAX_PLAN_DAYS, `A plan can have at most ${MAX_PLAN_DAYS} days.`)
+  .refine(
+    days => areDistinct(days.flatMap(day => [day.id, ...day.items.map(item => item.id)])),
+    'Two days or exercises of this plan have the same id.',
+  );
+
+/** A draft may have empty days; the server refuses them in a plan that is or becomes active. */
+export const planSchema = z.object({
+  memberId: idSchema,
+  name: nameSchema("The plan's name"),
+  version: counterSchema('The version'),
+  days: planDaysSchema,
+  activate: switchSchema('Activate').default(false),
+});
+
+export const templateSchema = z.object({
+  name: nameSchema("The template's name"),
+  goal: orNull(choiceSchema('The goal', GOAL_NAMES)),
+  days: planDaysSchema,
+});
+
+export const limitsSchema = z
+  .object({
+    maxDaysPerWeek: wholeNumberSchema('Days per week', 1, 7),
+    maxSetsPerItem: wholeNumberSchema('Sets per exercise', 1, MAX_SETS_PER_ITEM),
+    allowedMuscles: z
+      .array(choiceSchema('A muscle group', MUSCLES), 'Allow at least one muscle group.')
+      .min(1, 'Allow at least one muscle group.')
+      .refine(areDistinct, 'A muscle group is listed twice.'),
+    restSecMin: restSchema('The shortest rest'),
+    restSecMax: restSchema('The longest rest'),
+  })
+  .refine(limits => limits.restSecMin <= limits.restSecMax, {
+    path: ['restSecMax'],
+    error: "The longest rest can't be below the shortest.",
+  });

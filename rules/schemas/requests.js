@@ -1,0 +1,22 @@
+import {z} from 'zod';
+import {MAX_MESSAGE_LENGTH} from '../sizeLimits.js';
+import {GOAL_NAMES} from '../vocabulary.js';
+import {choiceSchema, counterSchema, idSchema, orNull, requiredTextSchema} from './fields.js';
+import {planSchema} from './plans.js';
+
+export const messageTextSchema = requiredTextSchema('The message', MAX_MESSAGE_LENGTH);
+
+export const messageSchema = z.object({clientId: idSchema, message: messageTextSchema});
+
+export const changeRequestSchema = messageSchema.extend({
+  planId: orNull(idSchema),
+  planItemId: orNull(idSchema),
+  exerciseId: orNull(idSchema),
+  goal: orNull(choiceSchema('The goal', GOAL_NAMES)),
+});
+
+export const replySchema = messageSchema.extend({plan: orNull(planSchema.extend({id: idSchema}))});
+
+export const readMarkSchema = z.object({count: counterSchema('The count')});
+
+export const requestStatusSchema = z.object({status: choiceSchema('The status', ['done'])});

@@ -1,0 +1,66 @@
+import {z} from 'zod';
+import {repsSchema, weightKgSchema} from '../setValues.js';
+import {
+  MAX_NAME_LENGTH,
+  MAX_SETS_PER_WORKOUT,
+  MAX_TARGETS_PER_WORKOUT,
+  MAX_WORKOUT_NOTE_LENGTH,
+} from '../sizeLimits.js';
+import {
+  areDistinct,
+  counterSchema,
+  idSchema,
+  orNull,
+  switchSchema,
+  textSchema,
+  timeSchema,
+} from './fields.js';
+
+export const workoutNoteSchema = textSchema('The note', MAX_WORKOUT_NOTE_LENGTH);
+
+// A target is a record of what the plan said, so it is held to no plan's bounds.
+const targetSchema = z.object({
+  planItemId: orNull(idSchema),
+  exerciseId: idSchema,
+  sets: counterSchema('Sets'),
+  repsMin: orNull(counterSchema('Reps')),
+  repsMax: orNull(counterSchema('Reps')),
+  targetWeightKg: orNull(weightKgSchema),
+  restSec: orNull(counterSchema('Rest')),
+});
+
+export const setSchema = z.object({
+  id: idSchema.optional(),
+  exerciseId: idSchema,
+  planItemId: orNull(idSchema),
+  setIndex: counterSchema('The set index'),
+  reps: repsSchema,
+  weightKg: weightKgSchema,
+  loggedAt: timeSchema,
+  warmup: switchSchema('Warm-up').default(false),
+  substitutedFrom: orNull(idSchema),
+});
+
+export const sessionSchema = z.object({
+  clientId: idSchema,
+  revision: counterSchema('The revision', 1).default(1),
+  planDayId: orNull(idSchema),
+  label: orNull(textSchema('The label', MAX_NAME_LENGTH)),
+  note: orNull(workoutNoteSchema),
+  startedAt: timeSchema,
+  finishedAt: timeSchema,
+  targets: z
+    .array(targetSchema)
+    .max(MAX_TARGETS_PER_WORKOUT, `A workout can have at most ${MAX_TARGETS_PER_WORKOUT} targets.`)
+    .default([]),
+  sets: z
+    .array(setSchema, 'A workout needs a list of sets.')
+    .min(1, 'A workout needs at least one set.')
+    .max(MAX_SETS_PER_WORKOUT, `A workout can have at most ${MAX_SETS_PER_WORKOUT} sets.`)
+    .refine(
+      sets => areDistinct(sets.map((set, position) => set.id ?? position)),
+      'Two sets of this workout have the same id.',
+    ),
+  wipes: counterSchema('The count of deletions').optional(),
+  sentAt: timeSchema.optional(),
+});

@@ -1,0 +1,29 @@
+// The stated limits on what the API takes. Those that people don't see sit well above real use.
+
+export const MAX_MESSAGE_LENGTH = 500;
+export const MAX_FAULT_NOTE_LENGTH = 300;
+export const MAX_NAME_LENGTH = 100;
+export const MAX_WORKOUT_NOTE_LENGTH = 2000;
+/** A coach's note on a plan item, and a member's sticky note on an exercise. */
+export const MAX_NOTE_LENGTH = 300;
+export const MAX_INSTRUCTION_LENGTH = 1000;
+export const MAX_INSTRUCTIONS = 30;
+
+export const MAX_SETS_PER_WORKOUT = 500;
+export const MAX_TARGETS_PER_WORKOUT = 200;
+
+export const MAX_PLAN_DAYS = 14;
+export const MAX_ITEMS_PER_DAY = 40;
+export const MAX_SETS_PER_ITEM = 20;
+export const MAX_REST_SEC = 1800;
+
+export const MAX_MACHINE_NUMBER = 99999;
+
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 200;
+
+export const MAX_BODY_BYTES = 1024 * 1024;
+export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
+export const MAX_PHOTO_PIXELS = 25_000_000;
+/** The longer side of a photo, as the phone sends it and the server keeps it. */
+export const PHOTO_SIDE = 1600;
