@@ -1,0 +1,99 @@
+import {toGrams} from './units.js';
+
+/** What an item asks of the member, with one spelling for each value that can be left out. */
+export const prescriptionOf = item => ({
+  exerciseId: item.exerciseId,
+  sets: item.sets,
+  repsMin: item.repsMin,
+  repsMax: item.repsMax,
+  targetWeightKg: item.targetWeightKg ?? null,
+  restSec: item.restSec,
+  note: item.note || '',
+  supersetWithNext: Boolean(item.supersetWithNext),
+});
+
+const comparable = (field, value) =>
+  field === 'targetWeightKg' && value !== null ? toGrams(value) : value;
+
+/** The names of the fields in which two items differ. */
+export function changedFields(oneItem, otherItem) {
+  const [one, other] = [oneItem, otherItem].map(prescriptionOf);
+  return Object.keys(one).filter(
+    field => comparable(field, one[field]) !== comparable(field, other[field]),
+  );
+}
+
+export const byId = list => new Map(list.map(entry => [entry.id, entry]));
+
+// Adding or removing an entry shifts the others, but does not reorder them.
+function compareLists(before, after) {
+  const [beforeById, afterById] = [byId(before), byId(after)];
+  const keptInOldOrder = before.filter(({id}) => afterById.has(id));
+  const keptInNewOrder = after.filter(({id}) => beforeById.has(id));
+  return {
+    pairs: after.map(entry => [beforeById.get(entry.id), entry]),
+    removed: before.filter(({id}) => !afterById.has(id)),
+    reordered: keptInOldOrder.some(({id}, index) => id !== keptInNewOrder[index].id),
+  };
+}
+
+const dayChange = (kind, day, details) => ({kind, dayId: day.id, dayLabel: day.label, ...details});
+
+function itemChange(day, before, after) {
+  const fields = before && after ? changedFields(before, after) : [];
+  const change = kind =>
+    dayChange(kind, day, {
+      itemId: (after ?? before).id,
+      before: before ? prescriptionOf(before) : null,
+      after: after ? prescriptionOf(after) : null,
+      fields,
+    });
+  if (!before || !after) {
+    return [change(after ? 'item_added' : 'item_removed')];
+  }
+  if (fields.length === 0) {
+    return [];
+  }
+  return [change(fields.includes('exerciseId') ? 'item_swapped' : 'item_adjusted')];
+}
+
+/** The changes within one day, as in `diffPlans`. */
+export function diffDays(before, after) {
+  const {pairs, removed, reordered} = compareLists(before.items, after.items);
+  const exerciseIds = day => day.items.map(item => item.exerciseId);
+  return [
+    before.label !== after.label &&
+      dayChange('day_renamed', after, {before: before.label, after: after.label}),
+    ...pairs.flatMap(([was, item]) => itemChange(after, was, item)),
+    ...removed.flatMap(item => itemChange(after, item, null)),
+    reordered &&
+      dayChange('items_reordered', after, {before: exerciseIds(before), after: exerciseIds(after)}),
+  ].filter(Boolean);
+}
+
+/**
+ * What changed between two versions of a plan, as JSON that can be shown without either version.
+ * Days and items are matched by id and ordered as their lists are. By `kind`:
+ *
+ *   plan_renamed      before, after: the names
+ *   days_reordered    before, after: the days' labels
+ *
+ * and, each with `dayId` and `dayLabel`, a day's changes next to each other:
+ *
+ *   day_added, day_removed   items: its prescriptions
+ *   day_renamed              before, after: the labels
+ *   items_reordered          before, after: the exercise ids
+ *   item_added, item_removed, item_swapped, item_adjusted
+ *                            itemId; before, after: a prescription or null; fields: those that differ
+ */
+export function diffPlans(before, after) {
+  const {pairs, removed, reordered} = compareLists(before.days, after.days);
+  const wholeDay = (kind, day) => dayChange(kind, day, {items: day.items.map(prescriptionOf)});
+  const labels = plan => plan.days.map(day => day.label);
+  return [
+    before.name !== after.name && {kind: 'plan_renamed', before: before.name, after: after.name},
+    ...pairs.flatMap(([was, day]) => (was ? diffDays(was, day) : wholeDay('day_added', day))),
+    ...removed.map(day => wholeDay('day_removed', day)),
+    reordered && {kind: 'days_reordered', before: labels(before), after: labels(after)},
+  ].filter(Boolean);
+}

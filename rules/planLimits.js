@@ -1,0 +1,52 @@
+import {MUSCLE_NAMES, MUSCLES} from './vocabulary.js';
+
+/** A member's self-build limits until a coach sets them. */
+export const DEFAULT_LIMITS = {
+  maxDaysPerWeek: 4,
+  maxSetsPerItem: 4,
+  allowedMuscles: MUSCLES,
+  restSecMin: 30,
+  restSecMax: 240,
+};
+
+const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+const muscleName = muscle => MUSCLE_NAMES[muscle].toLowerCase();
+
+// By limit: what is wrong with a plan item, or a falsy value.
+const ITEM_CHECKS = {
+  maxSetsPerItem: ({sets}, max) =>
+    sets > max && `has ${sets} sets. Your limit is ${counted(max, 'set')} per exercise.`,
+  restSecMin: ({restSec}, min) =>
+    restSec < min && `has ${restSec} s of rest. Your minimum rest is ${min} s.`,
+  restSecMax: ({restSec}, max) =>
+    restSec > max && `has ${restSec} s of rest. Your maximum rest is ${max} s.`,
+  allowedMuscles: (_item, allowed, exercise) =>
+    exercise &&
+    !allowed.includes(exercise.primaryMuscle) &&
+    `trains ${muscleName(exercise.primaryMuscle)}. Your allowed muscle groups are: ${
+      allowed.map(muscleName).join(', ') || 'none'
+    }.`,
+};
+
+function itemViolations(day, item, limits, exercise) {
+  return Object.entries(ITEM_CHECKS).flatMap(([limit, check]) => {
+    const problem = check(item, limits[limit], exercise);
+    const subject = exercise?.name ?? 'An exercise';
+    return problem ? {limit, message: `${subject} ${problem}`, dayId: day.id, itemId: item.id} : [];
+  });
+}
+
+/** Each way in which a self-built plan breaks the limits, as `{limit, message, dayId?, itemId?}`. */
+export function limitViolations({days}, limits, exercises) {
+  const violations = days.flatMap(day =>
+    day.items.flatMap(item => itemViolations(day, item, limits, exercises.get(item.exerciseId))),
+  );
+  if (days.length > limits.maxDaysPerWeek) {
+    const allowed = counted(limits.maxDaysPerWeek, 'day');
+    violations.unshift({
+      limit: 'maxDaysPerWeek',
+      message: `This plan has ${days.length} days. Your limit is ${allowed} per week.`,
+    });
+  }
+  return violations;
+}
