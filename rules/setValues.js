@@ -1,0 +1,35 @@
+// What a set may hold, for the phone's fields and the API alike.
+import {z} from 'zod';
+import {MAX_WEIGHT_KG, formatWeight, toKg} from './units.js';
+
+export const MAX_REPS = 100;
+
+const REPS_MESSAGE = `Reps must be a whole number from 1 to ${MAX_REPS}`;
+const weightMessage = units =>
+  `Weight must be a number from 0 to ${formatWeight(MAX_WEIGHT_KG, units)}`;
+
+export const repsSchema = z.int(REPS_MESSAGE).min(1, REPS_MESSAGE).max(MAX_REPS, REPS_MESSAGE);
+
+export const weightKgSchema = z
+  .number(weightMessage('kg'))
+  .min(0, weightMessage('kg'))
+  .max(MAX_WEIGHT_KG, weightMessage('kg'));
+
+/** Digits with at most one comma or point; anything else is NaN. */
+export function readNumber(typed) {
+  const text = typed.trim().replace(',', '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : NaN;
+}
+
+const checked = (schema, value, error) => (schema.safeParse(value).success ? {value} : {error});
+
+/** → `{value}` or `{error}` */
+export const readReps = typed => checked(repsSchema, readNumber(typed), REPS_MESSAGE);
+
+/** → `{value}` in kg, or `{error}` in the member's unit */
+export const readWeight = (typed, units) =>
+  checked(weightKgSchema, toKg(readNumber(typed), units), weightMessage(units));
+
+/** Far enough above the best so far to be a slip of the thumb. */
+export const looksMistyped = (weightKg, bestKg) =>
+  bestKg > 0 && weightKg > bestKg * 1.5 && weightKg - bestKg > 30;

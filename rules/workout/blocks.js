@@ -1,0 +1,56 @@
+// A workout is a list of blocks, one for each exercise, and a block is a list of sets.
+// Every function here and beside it returns a new workout and shares what did not change.
+
+export const isDone = set => set.loggedAt !== null;
+
+export const openSets = block => (block.skipped ? [] : block.sets.filter(set => !isDone(set)));
+
+export const blockById = (workout, blockId) => workout.blocks.find(block => block.id === blockId);
+
+export const blockOfSet = (workout, setId) =>
+  workout.blocks.find(block => block.sets.some(set => set.id === setId));
+
+export const withBlock = (workout, blockId, change) => ({
+  ...workout,
+  blocks: workout.blocks.map(block =>
+    block.id === blockId ? {...block, ...change(block)} : block,
+  ),
+});
+
+export const withSet = (workout, setId, changes) =>
+  withBlock(workout, blockOfSet(workout, setId).id, block => ({
+    sets: block.sets.map(set => (set.id === setId ? {...set, ...changes} : set)),
+  }));
+
+/** The first block with work left after this one, going round to this one last. */
+export function nextOpenBlock(blocks, blockId) {
+  const after = blocks.findIndex(block => block.id === blockId) + 1;
+  return [...blocks.slice(after), ...blocks.slice(0, after)].find(
+    block => openSets(block).length > 0,
+  );
+}
+
+/** `{block, set}` that the member does next, or null when nothing is left. */
+export function upNext(workout) {
+  const focused = blockById(workout, workout.focusId);
+  const block =
+    focused && openSets(focused).length > 0
+      ? focused
+      : nextOpenBlock(workout.blocks, workout.focusId);
+  return block ? {block, set: openSets(block)[0]} : null;
+}
+
+/** "1", "2", ... for work sets; warm-ups have no number. */
+export const setNumber = (block, set) =>
+  set.warmup ? null : block.sets.filter(each => !each.warmup).indexOf(set) + 1;
+
+/** The set in the same place last time. */
+export function lastTimeOf(block, set) {
+  const sameKind = sets => sets.filter(each => each.warmup === set.warmup);
+  return sameKind(block.last)[sameKind(block.sets).indexOf(set)];
+}
+
+export function setCounts(workout) {
+  const done = workout.blocks.flatMap(block => block.sets.filter(isDone)).length;
+  return {done, open: workout.blocks.flatMap(openSets).length};
+}

@@ -1,0 +1,58 @@
+// Changes to the exercises of a workout. None of them touches the plan.
+import {workSets} from '../history.js';
+import {prefillExercise} from '../prefill.js';
+import {blockById, isDone, nextOpenBlock, openSets, withBlock} from './blocks.js';
+import {newBlock} from './start.js';
+
+export const focusBlock = (workout, blockId) => ({
+  ...withBlock(workout, blockId, () => ({skipped: false})),
+  focusId: blockId,
+});
+
+export function skipBlock(workout, blockId) {
+  const skipped = withBlock(workout, blockId, () => ({skipped: true}));
+  return {...skipped, focusId: nextOpenBlock(skipped.blocks, blockId)?.id ?? null};
+}
+
+/** One place up (-1) or down (1). */
+export function moveBlock(workout, blockId, direction) {
+  const from = workout.blocks.findIndex(block => block.id === blockId);
+  const blocks = [...workout.blocks];
+  blocks.splice(Math.max(0, from + direction), 0, ...blocks.splice(from, 1));
+  return {...workout, blocks};
+}
+
+export const changeRest = (workout, blockId, restSec) =>
+  withBlock(workout, blockId, () => ({restSec}));
+
+export function addExercises(workout, exerciseIds, {exercises, history, newId}) {
+  const added = exerciseIds.map(id =>
+    newBlock(id, prefillExercise(exercises.get(id), history), newId),
+  );
+  return {...workout, blocks: [...workout.blocks, ...added], focusId: added[0].id};
+}
+
+/** The sets already done stay; the rest go to the other exercise, from its own history. */
+export function substituteExercise(workout, blockId, exerciseId, {exercises, history, newId}) {
+  const block = blockById(workout, blockId);
+  const original = block.substitutedFrom ?? block.exerciseId;
+  const prefill = prefillExercise(exercises.get(exerciseId), history, {
+    sets: Math.max(1, workSets(openSets(block)).length),
+    repsMin: block.target?.repsMin,
+  });
+  const substitute = {
+    ...newBlock(exerciseId, prefill, newId),
+    planItemId: block.planItemId,
+    substitutedFrom: original === exerciseId ? null : original,
+    target: block.target,
+    restSec: block.restSec,
+    supersetId: block.supersetId,
+  };
+  const done = block.sets.filter(isDone);
+  const kept = done.length > 0 ? [{...block, sets: done}] : [];
+  return {
+    ...workout,
+    blocks: workout.blocks.flatMap(each => (each === block ? [...kept, substitute] : each)),
+    focusId: substitute.id,
+  };
+}

@@ -1,0 +1,36 @@
+import {isDone} from './blocks.js';
+
+const MINUTE = 60 * 1000;
+const LONGEST_PAUSE = 20 * MINUTE;
+const ABANDONED_AFTER = 180 * MINUTE;
+
+export const loggedSets = workout =>
+  workout.blocks.flatMap(({exerciseId, planItemId, substitutedFrom, sets}) =>
+    sets
+      .filter(isDone)
+      .map((set, setIndex) => ({...set, exerciseId, planItemId, substitutedFrom, setIndex})),
+  );
+
+const lastActivity = workout =>
+  Math.max(
+    Date.parse(workout.startedAt),
+    ...loggedSets(workout).map(set => Date.parse(set.loggedAt)),
+  );
+
+export const looksAbandoned = (workout, now) => now - lastActivity(workout) > ABANDONED_AFTER;
+
+/** Now, unless the member left long ago: then the workout ended with its last set. */
+export function endOfWorkout(workout, now) {
+  const last = lastActivity(workout);
+  return now - last > LONGEST_PAUSE ? last : Math.max(last, now);
+}
+
+/** The session to store: ticked sets only. Null for an empty workout, which is not saved. */
+export function finishWorkout(workout, now) {
+  const {clientId, revision, planDayId, label, note, startedAt, targets} = workout;
+  const sets = loggedSets(workout);
+  const finishedAt = workout.finishedAt ?? new Date(endOfWorkout(workout, now)).toISOString();
+  return sets.length > 0
+    ? {clientId, revision, planDayId, label, note, startedAt, finishedAt, targets, sets}
+    : null;
+}
