@@ -1,0 +1,120 @@
+export const HIP_EXERCISES = [
+  {
+    name: 'Hip thrust',
+    machineNumber: 20,
+    equipment: 'machine',
+    primaryMuscle: 'glutes',
+    secondaryMuscles: ['hamstrings'],
+    weightStepKg: 5,
+    steps: [
+      'Rest your shoulder blades on the pad and fasten the belt across your hips.',
+      'Set your feet hip-width apart and release the catch.',
+      'Drive through your heels until your knees, hips and shoulders are in line.',
+      'Squeeze for a second, then lower.',
+    ],
+    attentionPoints: [
+      'Place your feet so that your shins are upright at the top.',
+      "Keep your chin tucked and your ribs down, so that your back doesn't arch.",
+    ],
+  },
+  {
+    name: 'Hip abduction',
+    machineNumber: 21,
+    equipment: 'machine',
+    primaryMuscle: 'glutes',
+    secondaryMuscles: [],
+    steps: [
+      'Turn the pads to the outside of your knees and start with your legs together.',
+      'Push your knees apart as far as they go.',
+      'Hold for a second and close slowly.',
+    ],
+    attentionPoints: [
+      'Push with your knees, not your feet.',
+      "Don't let the stack pull your legs shut.",
+    ],
+  },
+  {
+    name: 'Cable kickback',
+    machineNumber: 11,
+    equipment: 'cable',
+    primaryMuscle: 'glutes',
+    secondaryMuscles: ['hamstrings'],
+    steps: [
+      'Strap one ankle to the bottom pulley, face it and hold the frame.',
+      'Lean forward a little, with your standing knee soft.',
+      'Push your heel back until your leg is in line with your trunk, and return slowly.',
+      'Do the same number of reps on the other side.',
+    ],
+    attentionPoints: [
+      'Stop before your lower back arches.',
+      'Keep both hip bones facing the machine.',
+    ],
+  },
+  {
+    name: 'Glute bridge',
+    machineNumber: null,
+    equipment: 'bodyweight',
+    primaryMuscle: 'glutes',
+    secondaryMuscles: ['hamstrings'],
+    steps: [
+      'Lie on your back with your knees bent and your heels near your hips.',
+      'Flatten your lower back, then push through your heels to lift your hips.',
+      'Squeeze for two seconds and lower.',
+    ],
+    attentionPoints: [
+      'If your hamstrings cramp, bring your heels closer.',
+      'Use one leg at a time once 20 reps are easy.',
+    ],
+  },
+  {
+    name: 'Hip adduction',
+    machineNumber: 21,
+    equipment: 'machine',
+    primaryMuscle: 'adductors',
+    secondaryMuscles: [],
+    steps: [
+      'Turn the pads to the inside of your knees and open the levers to a mild stretch.',
+      'Squeeze your legs together until the pads meet.',
+      'Open again over three seconds.',
+    ],
+    attentionPoints: [
+      'Start narrower than you think you need, and widen over the weeks.',
+      'Close the levers before you climb out.',
+    ],
+  },
+  {
+    name: 'Sumo squat',
+    machineNumber: null,
+    equipment: 'dumbbell',
+    primaryMuscle: 'adductors',
+    secondaryMuscles: ['glutes', 'quads'],
+    weightStepKg: 2,
+    steps: [
+      'Stand with your feet well outside your shoulders, toes turned out.',
+      'Hold one dumbbell by its end, between your legs.',
+      'Sit straight down until your thighs are about level.',
+      'Push through your whole foot to stand.',
+    ],
+    attentionPoints: [
+      'Your knees point the same way as your toes.',
+      'Keep your chest up and the weight under your hips.',
+    ],
+  },
+  {
+    name: 'Cable adduction',
+    machineNumber: 11,
+    equipment: 'cable',
+    primaryMuscle: 'adductors',
+    secondaryMuscles: [],
+    steps: [
+      'Stand side-on to the bottom pulley, strap on the nearer ankle and hold the frame.',
+      'Step away until the cable draws that leg out to the side.',
+      'Sweep it across in front of your standing leg, and return slowly.',
+      'Do the same number of reps on the other side.',
+    ],
+    attentionPoints: [
+      'Keep your trunk upright and your toes pointing forward.',
+      "Don't let the cable pull you past a mild stretch.",
+    ],
+  },
+];
