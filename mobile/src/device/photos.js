@@ -1,0 +1,46 @@
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {VisionCamera} from 'react-native-vision-camera';
+import {MAX_SIDE, QUALITY, UNREADABLE} from './photoLimits';
+
+const OPTIONS = {
+  mediaType: 'photo',
+  maxWidth: MAX_SIDE,
+  maxHeight: MAX_SIDE,
+  quality: QUALITY,
+  // The picker's file is temporary, and a report may wait days to be sent.
+  includeBase64: true,
+};
+
+const REFUSALS = {
+  camera_unavailable: 'This device has no camera. Choose a photo from the library.',
+  permission: 'Allow photo access for Gym Training in the system settings.',
+};
+
+async function takePhoto() {
+  // Android refuses the picker's camera to an app that declares the permission but lacks it.
+  if (!(await VisionCamera.requestCameraPermission())) {
+    throw new Error('Allow the camera for Gym Training in the system settings to take a photo.');
+  }
+  return launchCamera(OPTIONS);
+}
+
+/** From the 'camera' or the 'library'. Resolves to `{dataUri, type}`, or null on cancel. */
+export async function pickPhoto(source) {
+  const result = await (source === 'camera' ? takePhoto() : launchImageLibrary(OPTIONS));
+  if (result.didCancel) {
+    return null;
+  }
+  const photo = result.assets?.[0];
+  // When resizing fails, Android hands back the original.
+  if (!photo?.base64 || Math.max(photo.width, photo.height) > MAX_SIDE) {
+    throw new Error(REFUSALS[result.errorCode] ?? UNREADABLE);
+  }
+  const type = !photo.type || photo.type === 'image/jpg' ? 'image/jpeg' : photo.type;
+  return {dataUri: `data:${type};base64,${photo.base64}`, type};
+}
+
+export async function photoFormData({dataUri, type}) {
+  const form = new FormData();
+  form.append('file', {uri: dataUri, name: 'photo', type});
+  return form;
+}

@@ -1,0 +1,16 @@
+import {View} from 'react-native';
+
+/** Takes the place of react-native-linear-gradient, which has no browser version. */
+export function LinearGradient({
+  colors,
+  start = {x: 0, y: 0},
+  end = {x: 0, y: 1},
+  style,
+  children,
+}) {
+  const angle = Math.atan2(end.x - start.x, start.y - end.y);
+  const backgroundImage = `linear-gradient(${angle}rad, ${colors.join(', ')})`;
+  return <View style={[style, {backgroundImage}]}>{children}</View>;
+}
+
+export default LinearGradient;

@@ -1,0 +1,13 @@
+import '../src/device/polyfills';
+import NetInfo from '@react-native-community/netinfo';
+import {config as configureZod} from 'zod';
+import {loadFonts} from './fonts';
+
+loadFonts();
+
+// Zod would try eval, which the page's content security policy forbids.
+configureZod({jitless: true});
+
+// In Chromium NetInfo listens only to navigator.connection, which can miss these.
+window.addEventListener('online', () => NetInfo.refresh());
+window.addEventListener('offline', () => NetInfo.refresh());

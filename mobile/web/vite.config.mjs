@@ -1,0 +1,46 @@
+import {resolve} from 'node:path';
+import {fileURLToPath} from 'node:url';
+import {defineConfig, transformWithOxc} from 'vite';
+
+const here = path => fileURLToPath(new URL(path, import.meta.url));
+
+const LIBRARIES_WITH_JSX = /node_modules\/react-native-(qrcode-svg|skeleton-placeholder)\//;
+
+// React Native code keeps JSX in .js files, where Vite does not look for it.
+const jsxInJs = {
+  name: 'jsx-in-js',
+  enforce: 'pre',
+  transform(code, id) {
+    if (id.endsWith('.js') && (!id.includes('node_modules') || LIBRARIES_WITH_JSX.test(id))) {
+      return transformWithOxc(code, id, {lang: 'jsx'});
+    }
+  },
+};
+
+export default defineConfig({
+  root: here('.'),
+  plugins: [jsxInJs],
+  define: {__DEV__: 'false', global: 'globalThis'},
+  resolve: {
+    alias: {
+      'react-native': 'react-native-web',
+      'react-native-linear-gradient': here('LinearGradient.js'),
+    },
+    extensions: ['.web.js', '.js', '.mjs', '.json'],
+  },
+  build: {
+    outDir: resolve(process.env.WEB_OUT_DIR ?? here('../../backend/public')),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    // One script, so that every screen still opens after the signal is lost.
+    chunkSizeWarningLimit: 2500,
+    rolldownOptions: {
+      // Libraries say 'use client', which means nothing without a server renderer.
+      output: {
+        // The backend's own pages link to the fonts by name.
+        assetFileNames: ({names}) =>
+          names[0].endsWith('.ttf') ? 'fonts/[name][extname]' : 'assets/[name]-[hash][extname]',
+      },
+    },
+  },
+});
