@@ -35,7 +35,12 @@ export default defineConfig({
     // One script, so that every screen still opens after the signal is lost.
     chunkSizeWarningLimit: 2500,
     rolldownOptions: {
-      // Libraries say 'use client', which means nothing without a server renderer.
+      onwarn(warning, show) {
+        // Libraries say 'use client', and look for parts of React Native that a browser lacks.
+        if (!warning.id?.includes('node_modules')) {
+          show(warning);
+        }
+      },
       output: {
         // The backend's own pages link to the fonts by name.
         assetFileNames: ({names}) =>
