@@ -1,0 +1,45 @@
+import {useEffect} from 'react';
+import {StatusBar, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {SignedIn} from './navigation/SignedIn';
+import {SignedOut} from './navigation/SignedOut';
+import {restoreSignIn, useSignIn} from './src/auth/signIn';
+import {COLUMN_WIDTH, Themed, themedStyles, useColors} from './src/theme';
+
+function Root() {
+  const styles = useStyles();
+  const {scheme} = useColors();
+  const {started, account} = useSignIn();
+  useEffect(() => {
+    restoreSignIn();
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <View style={styles.column}>
+        {started && (account ? <SignedIn account={account} /> : <SignedOut />)}
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+export const App = () => (
+  <SafeAreaProvider>
+    <Themed>
+      <Root />
+    </Themed>
+  </SafeAreaProvider>
+);
+
+const useStyles = themedStyles(colors => ({
+  window: {flex: 1, alignItems: 'center', backgroundColor: colors.inset},
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    overflow: 'hidden',
+    backgroundColor: colors.ground,
+  },
+}));

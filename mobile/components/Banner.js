@@ -1,0 +1,32 @@
+import {StyleSheet} from 'react-native';
+import {RADIUS, useColors} from '../src/theme';
+import {Glyph} from './Glyph';
+import {Column, Fill, Row} from './Layout';
+import {Text} from './Text';
+
+/** A tinted notice within a screen. Children, such as buttons, go below the text. */
+export function Banner({text, icon = 'information-outline', tone = 'link', children}) {
+  const backgroundColor = useColors()[`${tone}Tint`];
+  return (
+    <Column style={[styles.banner, {backgroundColor}]}>
+      <Row gap={10}>
+        <Glyph name={icon} size={20} tone={tone} />
+        <Fill>
+          <Text variant="label" role={tone === 'danger' ? 'alert' : undefined}>
+            {text}
+          </Text>
+        </Fill>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+export const ErrorBanner = ({error, children}) =>
+  error ? (
+    <Banner tone="danger" icon="alert-circle-outline" text={error.message}>
+      {children}
+    </Banner>
+  ) : null;
+
+const styles = StyleSheet.create({banner: {padding: 12, borderRadius: RADIUS.control}});

@@ -1,0 +1,19 @@
+import {ErrorBoundary} from 'react-error-boundary';
+import {EmptyState} from './EmptyState';
+import {Screen} from './Screen';
+
+const Crashed = ({resetErrorBoundary}) => (
+  <Screen title="Something went wrong">
+    <EmptyState
+      icon="alert-circle-outline"
+      title="This screen could not be shown"
+      text="Your workout and everything you have logged are safe."
+      action={{title: 'Try again', onPress: resetErrorBoundary}}
+    />
+  </Screen>
+);
+
+/** A navigator's `screenLayout`: one screen's crash leaves Back and the tabs working. */
+export const guardScreen = ({children}) => (
+  <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+);

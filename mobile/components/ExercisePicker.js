@@ -1,0 +1,125 @@
+import {memo, useCallback, useMemo, useState} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import {createSelector} from 'reselect';
+import {createSearch} from '../../rules/search.js';
+import {MUSCLES, MUSCLE_NAMES} from '../../rules/vocabulary.js';
+import {useAccountState} from '../src/store/AccountContext';
+import {selectMachines} from '../src/store/selectors';
+import {counted, exerciseDetail} from '../src/text/training';
+import {GUTTER} from '../src/theme';
+import {Button} from './Button';
+import {Chips} from './Chips';
+import {EmptyState} from './EmptyState';
+import {SearchField} from './Field';
+import {Glyph} from './Glyph';
+import {Column} from './Layout';
+import {ListRow} from './List';
+import {closeSheet, showSheet} from './sheet';
+
+const selectSearch = createSelector(
+  [state => state.exercises, selectMachines],
+  (exercises, machines) => {
+    const choices = exercises
+      .filter(exercise => exercise.active)
+      .map(exercise => ({...exercise, detail: exerciseDetail(exercise, machines)}))
+      .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+    return createSearch(
+      choices,
+      ({name, detail, machineId}) => `${name} ${detail} ${machines.get(machineId)?.name ?? ''}`,
+    );
+  },
+);
+
+const Choice = memo(function Choice({exercise, checked, onPress}) {
+  const several = checked !== undefined;
+  const box = (
+    <Glyph name={checked ? 'check-circle' : 'circle-outline'} tone={checked ? 'action' : 'muted'} />
+  );
+  return (
+    <ListRow
+      role={several ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      label={exercise.name}
+      title={exercise.name}
+      detail={exercise.detail}
+      right={several ? box : null}
+      onPress={() => onPress(exercise.id)}
+    />
+  );
+});
+
+function ExercisePicker({several, suggestedIds = [], muscles = MUSCLES, onPick}) {
+  const search = useAccountState(selectSearch);
+  const [query, setQuery] = useState('');
+  const [muscle, setMuscle] = useState('all');
+  const [chosen, setChosen] = useState([]);
+
+  const found = search(query).filter(({primaryMuscle}) =>
+    muscle === 'all' ? muscles.includes(primaryMuscle) : primaryMuscle === muscle,
+  );
+  const suggested = suggestedIds.flatMap(id => found.find(each => each.id === id) ?? []);
+  const shown = [...new Set([...suggested, ...found])];
+
+  const finish = useCallback(
+    picked => {
+      closeSheet();
+      return onPick(picked);
+    },
+    [onPick],
+  );
+  const toggle = useCallback(
+    id => setChosen(ids => (ids.includes(id) ? ids.filter(each => each !== id) : [...ids, id])),
+    [],
+  );
+  const muscleChips = useMemo(() => {
+    const options = Object.fromEntries([
+      ['all', 'All'],
+      ...muscles.map(each => [each, MUSCLE_NAMES[each]]),
+    ]);
+    return <Chips scroll label="Muscle" options={options} value={muscle} onChange={setMuscle} />;
+  }, [muscles, muscle]);
+
+  return (
+    <Column style={styles.picker}>
+      <SearchField
+        label="Search by name, muscle or machine"
+        value={query}
+        onChangeText={setQuery}
+      />
+      {muscleChips}
+      <FlatList
+        data={shown}
+        keyExtractor={exercise => exercise.id}
+        initialNumToRender={12}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({item}) => (
+          <Choice
+            exercise={item}
+            checked={several && chosen.includes(item.id)}
+            onPress={several ? toggle : finish}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState icon="magnify" title="No exercise found" text="Try another word or muscle." />
+        }
+      />
+      {several && (
+        <Button
+          title={chosen.length > 0 ? `Add ${counted(chosen.length, 'exercise')}` : 'Add exercises'}
+          disabled={chosen.length === 0}
+          onPress={() => finish(chosen)}
+        />
+      )}
+    </Column>
+  );
+}
+
+/**
+ * `onPick` gets an id, or with `several` a list of ids. `suggestedIds` are listed first, and
+ * `muscles` limits the choice to those primary muscles.
+ */
+export const pickExercise = ({title, ...picker}) =>
+  showSheet({title, tall: true, content: <ExercisePicker {...picker} />});
+
+const styles = StyleSheet.create({picker: {flex: 1, paddingHorizontal: GUTTER, paddingBottom: 12}});

@@ -1,0 +1,80 @@
+import {TextInput} from 'react-native';
+import {characterCount} from '../../rules/schemas/fields.js';
+import {CONTROL_HEIGHT, FONT, RADIUS, themedStyles, useColors} from '../src/theme';
+import {Column, Fill, Row} from './Layout';
+import {Text} from './Text';
+import {reportingErrors} from './toast';
+
+export const ErrorText = ({children}) =>
+  children ? (
+    <Text variant="detail" tone="danger" role="alert">
+      {children}
+    </Text>
+  ) : null;
+
+/** A bare text input in the theme's colours. */
+export function Input({label, invalid, onChangeText, style, ...props}) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <TextInput
+      aria-label={label}
+      maxFontSizeMultiplier={1.8}
+      placeholderTextColor={colors.muted}
+      keyboardAppearance={colors.scheme}
+      onChangeText={text => reportingErrors(() => onChangeText(text))}
+      style={[styles.input, props.multiline && styles.multiline, style, invalid && styles.invalid]}
+      {...props}
+    />
+  );
+}
+
+/** A labelled input with its error beside it. `limit` shows a counter, and never cuts the text. */
+export function Field({label, error, hint, limit, style, ...props}) {
+  const count = limit && characterCount(props.value);
+  return (
+    <Column gap={6} style={style}>
+      <Text variant="label">{label}</Text>
+      <Input label={label} invalid={Boolean(error)} {...props} />
+      {Boolean(error || hint || limit) && (
+        <Row>
+          <Fill>
+            {error ? <ErrorText>{error}</ErrorText> : <Text variant="detail">{hint}</Text>}
+          </Fill>
+          {limit && (
+            <Text variant="detail" tone={count > limit ? 'danger' : 'muted'}>
+              {`${count}/${limit}`}
+            </Text>
+          )}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+export const SearchField = props => (
+  <Input
+    inputMode="search"
+    autoCorrect={false}
+    autoCapitalize="none"
+    placeholder={props.label}
+    {...props}
+  />
+);
+
+const useStyles = themedStyles(colors => ({
+  input: {
+    minHeight: CONTROL_HEIGHT,
+    minWidth: 0,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.fieldLine,
+    backgroundColor: colors.card,
+    color: colors.ink,
+    fontFamily: FONT.regular,
+    fontSize: 16,
+  },
+  multiline: {minHeight: 104, paddingVertical: 12, textAlignVertical: 'top'},
+  invalid: {borderColor: colors.danger},
+}));

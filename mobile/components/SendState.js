@@ -1,0 +1,40 @@
+import {useAccount} from '../src/store/AccountContext';
+import {Banner} from './Banner';
+import {Button} from './Button';
+import {Row} from './Layout';
+import {Pill} from './Pill';
+import {confirm} from './dialogs';
+
+export const WaitingPill = () => (
+  <Row>
+    <Pill tone="warning" icon="cloud-off-outline" text="Waiting to send" />
+  </Row>
+);
+
+/** An outbox item's state: waiting, or refused with the reason and Retry, Edit and Discard. */
+export function SendState({item, onEdit}) {
+  const {outbox} = useAccount();
+  if (!item?.failure) {
+    return item ? <WaitingPill /> : null;
+  }
+
+  async function discard() {
+    const question = {
+      title: 'Discard it?',
+      text: 'Your gym does not have it, so it will be gone for good.',
+    };
+    if (await confirm({...question, action: 'Discard for good', danger: true})) {
+      outbox.discard(item.id);
+    }
+  }
+
+  return (
+    <Banner tone="danger" icon="alert-circle-outline" text={`Not sent: ${item.failure.message}`}>
+      <Row gap={20} wrap>
+        <Button kind="link" title="Retry" onPress={() => outbox.retry(item.id)} />
+        {onEdit && <Button kind="link" title="Edit" onPress={onEdit} />}
+        <Button kind="link" title="Discard" onPress={discard} />
+      </Row>
+    </Banner>
+  );
+}

@@ -1,0 +1,18 @@
+// There is one sheet at a time, and a new one takes its place: iOS can't present a modal while
+// another is closing.
+import {create} from 'zustand';
+
+export const useSheet = create(() => ({sheet: null}));
+
+let shown = 0;
+
+export const closeSheet = () => useSheet.setState({sheet: null});
+
+/**
+ * `content` is an element that keeps its own state. `tall` gives it a fixed height and leaves the
+ * scrolling to it. `onDismiss` runs when the person closes the sheet without choosing.
+ */
+export function showSheet({title, content, tall = false, onDismiss}) {
+  shown += 1;
+  useSheet.setState({sheet: {key: shown, title, content, tall, onDismiss}});
+}

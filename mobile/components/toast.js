@@ -1,0 +1,21 @@
+import {create} from 'zustand';
+import {announce} from '../src/device/announce';
+
+export const useToast = create(() => ({toast: null}));
+
+export const hideToast = () => useToast.setState({toast: null});
+
+/** `tone`: success, link, warning or danger. `onPress` makes the toast lead somewhere. */
+export function showToast(text, {tone = 'success', icon, onPress} = {}) {
+  useToast.setState({toast: {text, tone, icon, onPress}});
+  announce(text);
+}
+
+/** Runs something that a person asked for, and tells them if it fails. */
+export async function reportingErrors(action) {
+  try {
+    await action();
+  } catch (error) {
+    showToast(error.message, {tone: 'danger'});
+  }
+}

@@ -1,0 +1,49 @@
+import {useNavigationContainerRef} from '@react-navigation/native';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {SheetHost} from '../components/SheetHost';
+import {closeSheet} from '../components/sheet';
+import {hideToast} from '../components/toast';
+import {LockGate} from '../screens/auth/LockGate';
+import {createQueryClient} from '../src/hooks/useRemote';
+import {watchRest} from '../src/rest/watchRest';
+import {AccountContext} from '../src/store/AccountContext';
+import {useSyncWhileOpen} from '../src/sync/useSyncWhileOpen';
+import {Navigation} from './Navigation';
+import {ScreenStack} from './ScreenStack';
+import {Tabs} from './Tabs';
+import {ALL_SCREENS} from './routes';
+import {useNotices} from './useNotices';
+
+const SCREENS = {Tabs, ...ALL_SCREENS};
+
+export function SignedIn({account}) {
+  const navigation = useNavigationContainerRef();
+  const [queries] = useState(createQueryClient);
+  useSyncWhileOpen(account.sync);
+  useNotices(account, navigation);
+  useEffect(() => watchRest(account.store), [account]);
+
+  // Nothing of one person's is left on show for the next.
+  useEffect(
+    () => () => {
+      closeSheet();
+      hideToast();
+      queries.clear();
+    },
+    [queries],
+  );
+
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={queries}>
+        <LockGate>
+          <Navigation ref={navigation}>
+            <ScreenStack screens={SCREENS} first="Tabs" />
+            <SheetHost />
+          </Navigation>
+        </LockGate>
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,3 @@
+export const inTabs = {};
+
+export const overTabs = {};

@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {EmptyState, Screen} from '../../components';
+import {Unreachable} from '../../src/api/errors';
+import {signInPageUrl} from '../../src/api/signIn';
+import {completeSignIn} from '../../src/auth/signIn';
+import {SignInPage} from '../../src/device/SignInPage';
+import {createPkce} from '../../src/device/pkce';
+import {useColors} from '../../src/theme';
+
+export function SignInScreen({route}) {
+  const {gym} = route.params;
+  const {scheme} = useColors();
+  const newAttempt = () => ({...createPkce(), theme: scheme, error: null});
+  const [attempt, setAttempt] = useState(newAttempt);
+  const {state, codeChallenge, codeVerifier, theme, error} = attempt;
+  const fail = cause => setAttempt({...attempt, error: cause});
+
+  function onRedirect(redirect) {
+    if (redirect.state === state) {
+      completeSignIn(redirect.code, codeVerifier).catch(fail);
+    } else {
+      fail(new Error('The answer belongs to another attempt to sign in.'));
+    }
+  }
+
+  return (
+    <Screen title="Sign in" scroll={false}>
+      {error ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="You are not signed in"
+          text={error.message}
+          action={{title: 'Try again', onPress: () => setAttempt(newAttempt())}}
+        />
+      ) : (
+        <SignInPage
+          url={signInPageUrl({gymId: gym.id, state, codeChallenge, theme})}
+          onRedirect={onRedirect}
+          onError={() => fail(new Unreachable())}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+const saveIn = (http, path) => (id, values) =>
+  id ? http.patch(`${path}/${id}`, values) : http.post(path, values);
+
+export const gymApi = http => ({
+  change: changes => http.patch('/gym', changes),
+  saveMachine: saveIn(http, '/machines'),
+  saveExercise: saveIn(http, '/exercises'),
+  labels: machineId => http.post('/labels', {machineId}),
+  saveAccount: saveIn(http, '/accounts'),
+  resetAccount: id => http.post(`/accounts/${id}/reset`, {}),
+  eraseAccount: id => http.delete(`/accounts/${id}`),
+});

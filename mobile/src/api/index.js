@@ -1,0 +1,20 @@
+import {faultsApi} from './faults';
+import {gymApi} from './gym';
+import {meApi} from './me';
+import {mediaApi} from './media';
+import {membersApi} from './members';
+import {plansApi} from './plans';
+import {requestsApi} from './requests';
+import {sessionsApi} from './sessions';
+
+/** Every call that one signed-in person can make. */
+export const createApi = http => ({
+  faults: faultsApi(http),
+  gym: gymApi(http),
+  me: meApi(http),
+  media: mediaApi(http),
+  members: membersApi(http),
+  plans: plansApi(http),
+  requests: requestsApi(http),
+  sessions: sessionsApi(http),
+});

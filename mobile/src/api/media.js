@@ -1,0 +1,8 @@
+import {photoFormData} from '../device/photos';
+
+const UPLOAD_TIMEOUT_MS = 120000;
+
+export const mediaApi = http => ({
+  upload: async photo =>
+    http.post('/media', await photoFormData(photo), {timeout: UPLOAD_TIMEOUT_MS}),
+});

@@ -1,0 +1,71 @@
+// Who is signed in on this phone.
+import {create} from 'zustand';
+import {createApi} from '../api';
+import {authorise, createClient} from '../api/client';
+import {exchangeCode} from '../api/signIn';
+import {openDurableStore} from '../device/durableStore';
+import {clearSignIn, loadSignIn, saveSignIn} from '../device/keychain';
+import {settingsStore} from '../device/settingsStore';
+import {openAccount} from '../store/account';
+import {useSettings} from '../store/settings';
+
+/**
+ * `account` is null when signed out, and `reason` may say why. `isFresh` means that the password
+ * was just typed, not that a stored sign-in was restored.
+ */
+export const useSignIn = create(() => ({
+  started: false,
+  account: null,
+  isFresh: false,
+  reason: null,
+}));
+
+async function enter(signIn, isFresh) {
+  const isCurrent = () => useSignIn.getState().account === account;
+  const http = authorise(createClient(), signIn, {
+    keep: renewed => isCurrent() && saveSignIn(renewed),
+    onEnded: () =>
+      isCurrent() &&
+      requireSignIn('Your sign-in has ended. Sign in again; nothing unsent is lost.'),
+  });
+  const account = await openAccount({
+    user: signIn.user,
+    api: createApi(http),
+    durableStore: openDurableStore(`account-${signIn.user.id}`),
+    settingsStore,
+  });
+  useSignIn.setState({started: true, account, isFresh, reason: null});
+}
+
+export async function restoreSignIn() {
+  try {
+    const [signIn] = await Promise.all([loadSignIn(), useSettings.persist.rehydrate()]);
+    await (signIn && enter(signIn, false));
+    useSignIn.setState({started: true});
+  } catch (error) {
+    useSignIn.setState({started: true, reason: error.message});
+  }
+}
+
+export async function completeSignIn(code, codeVerifier) {
+  const signIn = await exchangeCode(code, codeVerifier);
+  await saveSignIn(signIn);
+  await enter(signIn, true);
+}
+
+/** Back to Sign-in. All of the person's data stays on the phone, for them alone. */
+export async function requireSignIn(reason = null) {
+  const {account} = useSignIn.getState();
+  account.sync.stop();
+  // Without a signal the server's side of the sign-in is left to expire.
+  account.api.me.signOut().catch(() => {});
+  useSignIn.setState({account: null, reason});
+  await clearSignIn();
+}
+
+/** Erases the cache too, and keeps only unsent work. */
+export async function signOut() {
+  const {account} = useSignIn.getState();
+  await requireSignIn();
+  await account.cache.erase();
+}

@@ -1,0 +1,64 @@
+// For what is fetched when needed and never stored: staff screens and older history.
+import {useFocusEffect} from '@react-navigation/native';
+import {
+  QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useCallback} from 'react';
+import {useAccount} from '../store/AccountContext';
+
+// The client's own errors say when the connection is missing, so nothing waits or retries here.
+const AT_ONCE = {networkMode: 'always', retry: false};
+
+export const createQueryClient = () =>
+  new QueryClient({defaultOptions: {queries: AT_ONCE, mutations: AT_ONCE}});
+
+function useFreshOnFocus(query, {enabled = true}) {
+  const {refetch} = query;
+  useFocusEffect(
+    useCallback(() => {
+      if (enabled) {
+        refetch({cancelRefetch: false});
+      }
+    }, [enabled, refetch]),
+  );
+  return query;
+}
+
+/** `load(api)` under a react-query key; show it with <Remote>. */
+export function useRemote(queryKey, load, options = {}) {
+  const {api} = useAccount();
+  return useFreshOnFocus(useQuery({queryKey, queryFn: () => load(api), ...options}), options);
+}
+
+const joinPages = ({pages}) => ({...pages[0], items: pages.flatMap(page => page.items)});
+
+/** `loadPage(api, cursor)`; its `data.items` are all pages so far. Show it with <PagedList>. */
+export function usePaged(queryKey, loadPage, options = {}) {
+  const {api} = useAccount();
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({pageParam}) => loadPage(api, pageParam),
+    initialPageParam: undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: joinPages,
+    ...options,
+  });
+  return useFreshOnFocus(query, options);
+}
+
+/** A write that needs a connection, `write(api, values)`. Every screen shows its result after. */
+export function useRemoteWrite(write, options) {
+  const {api, sync} = useAccount();
+  const queries = useQueryClient();
+  async function mutationFn(values) {
+    const stored = await write(api, values);
+    queries.invalidateQueries();
+    await sync.now();
+    return stored;
+  }
+  return useMutation({mutationFn, ...options});
+}

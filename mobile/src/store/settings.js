@@ -1,0 +1,22 @@
+import {create} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+import {settingsStore} from '../device/settingsStore';
+
+const DEFAULTS = {
+  appearance: 'system',
+  notices: true,
+  lastGymName: '',
+  alertsExplained: false,
+};
+
+/** The small settings that belong to the phone, whoever is signed in. */
+export const useSettings = create(
+  persist(() => DEFAULTS, {
+    name: 'settings',
+    version: 1,
+    storage: createJSONStorage(() => settingsStore),
+    skipHydration: true,
+  }),
+);
+
+export const changeSettings = changes => useSettings.setState(changes);

@@ -1,0 +1,101 @@
+// One exchange with the server: send what is queued, then pull. Exchanges never overlap, so an
+// older answer can't land on top of a newer one. Only photo uploads run beside them.
+import {Refusal, Unreachable} from '../api/errors';
+import {WRITES, sessionLane} from './writes';
+
+export function createExchange({store, api, cache, outbox, clock, isStopped}) {
+  const uploads = new Map();
+
+  function refused(item, refusal) {
+    if (WRITES[item.kind].excuses?.(refusal, item.payload)) {
+      outbox.remove(item.id);
+    } else {
+      outbox.fail(item.id, refusal);
+    }
+  }
+
+  async function uploadPhoto(item) {
+    const {photo, ...payload} = item.payload;
+    try {
+      const {photoKey} = await api.media.upload(photo);
+      outbox.retry(item.id, {...payload, photoKey});
+    } catch (error) {
+      if (error instanceof Refusal) {
+        refused(item, error);
+      }
+    }
+  }
+
+  function startUploads() {
+    for (const item of outbox.sendable()) {
+      if (item.payload.photo && !uploads.has(item.id)) {
+        const forget = () => uploads.delete(item.id);
+        uploads.set(item.id, uploadPhoto(item).then(forget, forget));
+      }
+    }
+  }
+
+  /** A stopped account may have had its cache erased, and must not fill it again. */
+  async function unlessStopped(call) {
+    const answer = await call;
+    if (isStopped()) {
+      throw new Unreachable();
+    }
+    return answer;
+  }
+
+  async function send(item) {
+    const write = WRITES[item.kind];
+    try {
+      write.keep(await unlessStopped(write.send(item.payload, api, clock())), item.payload, cache);
+      outbox.remove(item.id);
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+      refused(item, error);
+    }
+  }
+
+  async function sendQueued() {
+    const putOff = new Set();
+    const next = () => outbox.sendable().find(item => !item.payload.photo && !putOff.has(item.id));
+    for (let item = next(); item; item = next()) {
+      try {
+        await send(item);
+      } catch (error) {
+        // Trouble with one item is no reason to hold back the others; no connection is.
+        if (error instanceof Unreachable && !error.answered) {
+          throw error;
+        }
+        putOff.add(item.id);
+      }
+    }
+  }
+
+  /** A server restored from a backup has forgotten what happened since. */
+  function repeatWorkouts() {
+    const {sessions, deletedSessions, me} = store.getState();
+    const isQueued = clientId => outbox.inLane(sessionLane(clientId)).length > 0;
+    deletedSessions
+      .filter(clientId => !isQueued(clientId))
+      .forEach(clientId => outbox.add('sessionDeletion', {clientId}));
+    sessions
+      .filter(session => !isQueued(session.clientId))
+      .forEach(session => outbox.add('session', {...session, wipes: me.wipes, resent: true}));
+  }
+
+  async function pull() {
+    const reply = await unlessStopped(api.me.sync(store.getState().cursor ?? undefined));
+    if (reply.restored) {
+      repeatWorkouts();
+    }
+    await cache.absorb(reply);
+  }
+
+  return async function exchange() {
+    await sendQueued();
+    startUploads();
+    await pull();
+  };
+}
