@@ -1,0 +1,91 @@
+// Runs, for iOS and Android, the steps of a release build that need neither Xcode nor the SDK.
+import {execFileSync} from 'node:child_process';
+import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
+import {createRequire} from 'node:module';
+import {tmpdir} from 'node:os';
+import {dirname, join, relative, resolve} from 'node:path';
+import {fileURLToPath} from 'node:url';
+
+const require = createRequire(import.meta.url);
+const packageFolder = name => dirname(require.resolve(`${name}/package.json`));
+
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
+const MOBILE = join(ROOT, 'mobile');
+const HERMESC = join(
+  packageFolder('hermes-compiler'),
+  'hermesc',
+  {linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin'}[process.platform],
+  'hermesc',
+);
+// The bundle is never run, so nothing is sent to this address.
+const BACKEND_URL = process.env.GYM_BACKEND_URL ?? 'https://gym.example.com';
+const ML_KIT = 'react-native-vision-camera-barcode-scanner';
+const NOT_FOR_PHONES = /^(tests|backend|mobile\/(__tests__|web))\/|^mobile\/.*\.web\.js$/;
+
+const run = (command, args) =>
+  execFileSync(command, args, {
+    cwd: MOBILE,
+    env: {...process.env, GYM_BACKEND_URL: BACKEND_URL},
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+
+const reactNative = (...args) =>
+  run(process.execPath, [join(packageFolder('react-native'), 'cli.js'), ...args]);
+
+const megabytes = file => `${(statSync(file).size / 1e6).toFixed(2)} MB`;
+
+function demand(condition, problem) {
+  if (!condition) {
+    throw new Error(problem);
+  }
+}
+
+function linkedLibraries(platform) {
+  const {project, dependencies} = JSON.parse(reactNative('config', '--platform', platform));
+  demand(project[platform], `React Native finds no ${platform} project.`);
+  return Object.keys(dependencies).filter(name => dependencies[name].platforms[platform]);
+}
+
+/** Makes the release bundle, and returns the files in it, relative to the repository. */
+function bundle(platform, file) {
+  const options = {platform, dev: 'false', 'entry-file': 'index.js', 'bundle-output': file};
+  const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
+  reactNative('bundle', ...flags, '--sourcemap-output', `${file}.map`);
+  const {sources} = JSON.parse(readFileSync(`${file}.map`, 'utf8'));
+  return sources.map(source => relative(ROOT, resolve(MOBILE, source)).replaceAll('\\', '/'));
+}
+
+function check(platform, folder) {
+  const linked = linkedLibraries(platform);
+  const file = join(folder, `${platform}.js`);
+  const sources = bundle(platform, file);
+
+  const strays = sources.filter(source => NOT_FOR_PHONES.test(source));
+  demand(strays.length === 0, `The ${platform} bundle must not hold ${strays.join(', ')}.`);
+  demand(
+    readFileSync(file, 'utf8').includes(new URL(BACKEND_URL).origin),
+    `The ${platform} bundle does not hold the address ${BACKEND_URL}.`,
+  );
+  demand(
+    linked.includes(ML_KIT) === (platform === 'android'),
+    `${ML_KIT} must be linked on Android and only there.`,
+  );
+
+  run(HERMESC, ['-emit-binary', '-O', '-w', '-out', `${file}.hbc`, file]);
+  console.log(
+    `${platform}: ${linked.length} native libraries, ${sources.length} modules, ` +
+      `${megabytes(file)} of JavaScript, ${megabytes(`${file}.hbc`)} of bytecode`,
+  );
+}
+
+const folder = mkdtempSync(join(tmpdir(), 'gym-training-native-'));
+try {
+  check('ios', folder);
+  check('android', folder);
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+} finally {
+  rmSync(folder, {recursive: true});
+}
