@@ -1,0 +1,122 @@
+import compress from '@fastify/compress';
+import Fastify, {LogController} from 'fastify';
+import {validatorCompiler} from 'fastify-type-provider-zod';
+import {MAX_BODY_BYTES} from '../rules/sizeLimits.js';
+import {openDatabase} from './database/connection.js';
+import {accountRoutes} from './features/accounts/routes.js';
+import {signInPages} from './features/auth/pages.js';
+import {authRoutes} from './features/auth/routes.js';
+import {catalogueRoutes} from './features/catalogue/routes.js';
+import {faultRoutes} from './features/faults/routes.js';
+import {gymRoutes} from './features/gym/routes.js';
+import {healthRoutes} from './features/health/routes.js';
+import {labelPages, labelRoutes} from './features/labels/routes.js';
+import {meRoutes} from './features/me/routes.js';
+import {mediaRoutes} from './features/media/routes.js';
+import {memberRoutes} from './features/members/routes.js';
+import {planRoutes} from './features/plans/routes.js';
+import {requestRoutes} from './features/requests/routes.js';
+import {sessionRoutes} from './features/sessions/routes.js';
+import {syncRoutes} from './features/sync/routes.js';
+import {tidyUpHourly} from './housekeeping.js';
+import {guardRoutes} from './http/access.js';
+import {notFound, sendJsonError} from './http/errors.js';
+import {describeRoutes} from './http/openApi.js';
+import {browserBuild, serverPages} from './http/pages.js';
+
+const API_ROUTES = [
+  healthRoutes,
+  authRoutes,
+  syncRoutes,
+  sessionRoutes,
+  planRoutes,
+  requestRoutes,
+  faultRoutes,
+  mediaRoutes,
+  catalogueRoutes,
+  labelRoutes,
+  meRoutes,
+  memberRoutes,
+  accountRoutes,
+  gymRoutes,
+];
+
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
+async function api(scope) {
+  scope.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(API_HEADERS);
+    done();
+  });
+  guardRoutes(scope);
+  // Many clients label every request as JSON, also those without a body.
+  const parseJson = scope.getDefaultJsonParser('error', 'error');
+  scope.addContentTypeParser('application/json', {parseAs: 'string'}, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
+  API_ROUTES.forEach(routes => scope.register(routes));
+}
+
+// The route's pattern stands in for the URL, which can hold a code or a searched name.
+function logRequest(request, reply, done) {
+  const {method, actor} = request;
+  const status = reply.statusCode;
+  // Every open app polls, so successful reads would bury the rest.
+  const level = status < 400 && (method === 'GET' || method === 'HEAD') ? 'debug' : 'info';
+  if (request.log.isLevelEnabled(level)) {
+    const {url: route} = request.routeOptions;
+    const ms = Math.round(reply.elapsedTime);
+    request.log[level]({method, route, status, ms, userId: actor?.id, ip: request.ip}, 'request');
+  }
+  done();
+}
+
+/**
+ * The server, ready to listen or to take `inject`. Closing it finishes the requests under way and
+ * closes the database.
+ *
+ * `databaseUrl` names a PostgreSQL database; without it the data is in `dataDir`. `demoGymId` is
+ * a gym whose accounts anyone may enter. `logger` and `trustProxy` are Fastify's options.
+ */
+export async function buildApp({
+  dataDir,
+  databaseUrl,
+  demoGymId = null,
+  accessTokenSeconds = 15 * 60,
+  logger = false,
+  trustProxy = false,
+}) {
+  const app = Fastify({
+    logger,
+    trustProxy,
+    logController: new LogController({disableRequestLogging: true}),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 120_000,
+    frameworkErrors: sendJsonError,
+  });
+  const {db, write} = await openDatabase({dataDir, databaseUrl});
+  app.decorate('db', db);
+  app.decorate('write', write);
+  app.decorate('settings', {demoGymId, accessTokenSeconds});
+  app.addHook('onClose', () => db.destroy());
+  if (logger) {
+    app.addHook('onResponse', logRequest);
+  }
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(sendJsonError);
+  app.setNotFoundHandler((request, reply) => sendJsonError(notFound('address'), request, reply));
+  tidyUpHourly(app);
+
+  await app.register(compress, {encodings: ['gzip'], threshold: 4096, globalDecompression: false});
+  await describeRoutes(app);
+  app.register(api);
+  app.register(serverPages, {routes: [signInPages, labelPages]});
+  app.register(browserBuild);
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,25 @@
+import path from 'node:path';
+import {backUp, restore} from '../database/backup.js';
+import {writeOnce} from '../database/connection.js';
+import {markRestored} from '../features/sync/restore.js';
+
+const onEmbeddedDatabase =
+  act =>
+  async ({dataDir, databaseUrl, file}) => {
+    if (databaseUrl) {
+      throw new Error(
+        'DATABASE_URL is set. For PostgreSQL use pg_dump and pg_restore, and run mark-restored after restoring.',
+      );
+    }
+    await act(dataDir, file);
+    return {dataDir, file: path.resolve(file)};
+  };
+
+export const backUpCommand = onEmbeddedDatabase(backUp);
+
+export const restoreCommand = onEmbeddedDatabase(restore);
+
+export async function markRestoredCommand(config) {
+  await writeOnce(config, markRestored);
+  return {restored: true};
+}

@@ -1,0 +1,52 @@
+import {currentTime} from '../database/columns.js';
+import {writeOnce} from '../database/connection.js';
+import {addStarterGym} from '../database/seeders/starterGym.js';
+import {issueAccount, resetAccount} from '../features/accounts/accounts.js';
+import {findUserByEmail} from '../features/accounts/users.js';
+import {issueAccessToken} from '../features/auth/signIns.js';
+import {findGym, gymView} from '../features/gym/gyms.js';
+
+const TOKEN_SECONDS = 60 * 60;
+
+async function requireGym(trx, id) {
+  if (!(await findGym(trx, id))) {
+    throw new Error(`There is no gym ${id} in this database. Check --data, or run list-gyms.`);
+  }
+}
+
+async function requireAccount(trx, {gym: gymId, email}) {
+  await requireGym(trx, gymId);
+  const user = await findUserByEmail(trx, {gymId, email});
+  if (!user) {
+    throw new Error(`This gym has no account for ${email}.`);
+  }
+  if (!user.active) {
+    throw new Error(`The account for ${email} is deactivated.`);
+  }
+  return user;
+}
+
+export const createGym = ({name, timeZone, ...config}) =>
+  writeOnce(config, trx => addStarterGym(trx, {name, timeZone}));
+
+export const listGyms = config =>
+  writeOnce(config, async trx =>
+    (await trx.selectFrom('gyms').selectAll().orderBy('searchKey').execute()).map(gymView),
+  );
+
+export const createUser = ({gym, email, name, role, ...config}) =>
+  writeOnce(config, async trx => {
+    await requireGym(trx, gym);
+    return issueAccount(trx, gym, {email, displayName: name, role}, currentTime());
+  });
+
+export const resetUser = options =>
+  writeOnce(options, async trx =>
+    resetAccount(trx, await requireAccount(trx, options), currentTime()),
+  );
+
+export const printToken = options =>
+  writeOnce(options, async trx => {
+    const {id} = await requireAccount(trx, options);
+    return issueAccessToken(trx, {userId: id, seconds: TOKEN_SECONDS}, currentTime());
+  });

@@ -1,0 +1,57 @@
+import {isIPv6} from 'node:net';
+import {buildApp} from '../app.js';
+import {currentTime} from '../database/columns.js';
+import {writeOnce} from '../database/connection.js';
+import {DEMO_GYM_ID} from '../database/seeders/demo/accounts.js';
+import {ensureDemoGym} from '../database/seeders/demo/demoGym.js';
+
+const DRAIN_LIMIT_MS = 20_000;
+
+const LISTEN_PROBLEMS = {
+  EADDRINUSE: ({port}) =>
+    `Port ${port} is in use. Stop what is using it, or choose another with --port.`,
+  EACCES: ({port}) => `This user may not listen on port ${port}. Choose another with --port.`,
+  EADDRNOTAVAIL: ({host}) => `${host} is not an address of this machine. Check --host.`,
+};
+
+/** Finishes the requests under way, then lets the process end. */
+function drainOnSignal(app) {
+  function drain() {
+    app.log.info('stopping');
+    // A kept-alive connection turns idle only once its request has been answered.
+    setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT_MS).unref();
+    app.close();
+  }
+  process.once('SIGTERM', drain).once('SIGINT', drain);
+}
+
+/** Logs go to stderr as JSON lines. → the address */
+async function start({host, port, logLevel, ...config}) {
+  const app = await buildApp({...config, logger: {level: logLevel, stream: process.stderr}});
+  try {
+    await app.listen({host, port});
+  } catch (error) {
+    await app.close();
+    throw new Error(
+      LISTEN_PROBLEMS[error.code]?.({host, port}) ?? `Can't listen on ${host}: ${error.message}`,
+    );
+  }
+  drainOnSignal(app);
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${app.server.address().port}`;
+}
+
+export const serve = async options =>
+  `Gym Training Workout is listening on ${await start(options)}`;
+
+export async function demo(options) {
+  const {timeZone = 'UTC'} = new Intl.DateTimeFormat().resolvedOptions();
+  await writeOnce(options, trx => ensureDemoGym(trx, timeZone, currentTime()));
+  const address = await start({
+    ...options,
+    host: '127.0.0.1',
+    logLevel: 'warn',
+    demoGymId: DEMO_GYM_ID,
+  });
+  return `The demo gym is open at ${address}\nChoose Demo Gym, then one of the demo accounts.`;
+}

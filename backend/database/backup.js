@@ -1,0 +1,77 @@
+import {chmod, copyFile, readdir, rename, rm} from 'node:fs/promises';
+import {existsSync} from 'node:fs';
+import Database from 'better-sqlite3';
+import {markRestored} from '../features/sync/restore.js';
+import {databaseFile, makeDataDir, migrate} from './connection.js';
+import {connectSqlite} from './sqlite.js';
+
+/** The file appears whole or not at all. */
+async function createFile(file, fill) {
+  const unfinished = `${file}.${process.pid}.unfinished`;
+  try {
+    await fill(unfinished);
+    await chmod(unfinished, 0o600);
+    await rename(unfinished, file);
+  } finally {
+    await rm(unfinished, {force: true});
+  }
+}
+
+function withFile(file, use) {
+  const sqlite = new Database(file, {fileMustExist: true});
+  try {
+    return use(sqlite);
+  } finally {
+    sqlite.close();
+  }
+}
+
+/** One consistent copy of everything, photos included. A running server is not disturbed. */
+export async function backUp(dataDir, file) {
+  if (!existsSync(databaseFile(dataDir))) {
+    throw new Error(`${dataDir} holds no database. Name the server's folder with --data.`);
+  }
+  if (existsSync(file)) {
+    throw new Error(`${file} already exists. Choose another name.`);
+  }
+  await createFile(file, copy =>
+    withFile(databaseFile(dataDir), sqlite => sqlite.prepare('vacuum into ?').run(copy)),
+  );
+}
+
+function isSoundBackup(file) {
+  try {
+    return withFile(
+      file,
+      sqlite =>
+        sqlite.pragma('quick_check', {simple: true}) === 'ok' &&
+        sqlite.prepare('select count(*) from gyms').get(),
+    );
+  } catch {
+    return false;
+  }
+}
+
+export async function restore(dataDir, file) {
+  if (!existsSync(file)) {
+    throw new Error(`${file} does not exist.`);
+  }
+  makeDataDir(dataDir);
+  if ((await readdir(dataDir)).length > 0) {
+    throw new Error(`${dataDir} is not empty. Restore into an empty folder.`);
+  }
+  await createFile(databaseFile(dataDir), async copy => {
+    await copyFile(file, copy);
+    await chmod(copy, 0o600);
+    if (!isSoundBackup(copy)) {
+      throw new Error(`${file} is damaged, or is not a gym-training backup.`);
+    }
+    const {db, write} = connectSqlite(copy);
+    try {
+      await migrate(db);
+      await write(markRestored);
+    } finally {
+      await db.destroy();
+    }
+  });
+}

@@ -1,0 +1,58 @@
+import {mkdirSync} from 'node:fs';
+import path from 'node:path';
+import {Migrator} from 'kysely';
+import * as firstRelease from './migrations/001-first-release.js';
+import {connectPostgres} from './postgres.js';
+import {connectSqlite} from './sqlite.js';
+
+// The newest name here is the database's format version.
+const MIGRATIONS = {'001-first-release': firstRelease};
+
+export const databaseFile = dataDir => path.join(dataDir, 'gym-training.sqlite');
+
+export function makeDataDir(dataDir) {
+  mkdirSync(dataDir, {recursive: true, mode: 0o700});
+}
+
+export async function migrate(db) {
+  const migrator = new Migrator({db, provider: {getMigrations: async () => MIGRATIONS}});
+  const {error} = await migrator.migrateToLatest();
+  if (error?.message.startsWith('corrupted migrations')) {
+    throw new Error(
+      'This database was written by a newer release and was left untouched. Upgrade gym-training to open it.',
+    );
+  }
+  if (error) {
+    throw new Error(`The database can't be opened: ${error.message || error.code}`, {cause: error});
+  }
+}
+
+/**
+ * → `{db, write}`. Read through `db`. `write(trx => ...)` runs in a transaction and resolves once
+ * that is on disk; inside it, query only through `trx`.
+ */
+export async function openDatabase({dataDir, databaseUrl}) {
+  if (!databaseUrl) {
+    makeDataDir(dataDir);
+  }
+  const database = databaseUrl
+    ? connectPostgres(databaseUrl)
+    : connectSqlite(databaseFile(dataDir));
+  try {
+    await migrate(database.db);
+  } catch (error) {
+    await database.db.destroy();
+    throw error;
+  }
+  return database;
+}
+
+/** Opens the database for one transaction. */
+export async function writeOnce(config, work) {
+  const {db, write} = await openDatabase(config);
+  try {
+    return await write(work);
+  } finally {
+    await db.destroy();
+  }
+}

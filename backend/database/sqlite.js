@@ -1,0 +1,98 @@
+import Database from 'better-sqlite3';
+import {CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver} from 'kysely';
+import {LRUCache} from 'lru-cache';
+
+const run = (connection, statement) => connection.executeQuery(CompiledQuery.raw(statement));
+
+const bindable = values => values.map(value => (typeof value === 'boolean' ? +value : value));
+
+/** The file as Kysely sees it: statements are compiled once, and booleans can be bound. */
+function openFile(file) {
+  const sqlite = new Database(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  const statements = new LRUCache({
+    max: 500,
+    memoMethod(text) {
+      const statement = sqlite.prepare(text);
+      return {
+        reader: statement.reader,
+        all: values => statement.all(bindable(values)),
+        run: values => statement.run(bindable(values)),
+      };
+    },
+  });
+  return {
+    prepare: text => statements.memo(text),
+    close: () => sqlite.close(),
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
+}
+
+class WriteLockingDriver extends SqliteDriver {
+  // Taking the lock at the start makes a second process wait its turn instead of failing.
+  async beginTransaction(connection) {
+    await run(connection, 'begin immediate');
+  }
+}
+
+class AtomicMigrationAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+async function attempt(trx, work) {
+  await run(trx, 'savepoint work');
+  const [outcome] = await Promise.allSettled([work(trx)]);
+  if (outcome.status === 'rejected') {
+    await run(trx, 'rollback to work');
+  }
+  await run(trx, 'release work');
+  return outcome;
+}
+
+/**
+ * Writes that arrive together share one commit, and so one wait for the disk. Each succeeds or
+ * fails alone, and none is answered before the commit.
+ */
+function groupCommits(db) {
+  let waiting = [];
+
+  async function commit() {
+    const group = waiting;
+    waiting = [];
+    const outcomes = [];
+    try {
+      await db.transaction().execute(async trx => {
+        for (const {work} of group) {
+          outcomes.push(await attempt(trx, work));
+        }
+      });
+    } catch (error) {
+      return group.forEach(({reject}) => reject(error));
+    }
+    outcomes.forEach(({status, value, reason}, index) =>
+      status === 'fulfilled' ? group[index].resolve(value) : group[index].reject(reason),
+    );
+  }
+
+  return work =>
+    new Promise((resolve, reject) => {
+      if (waiting.push({work, resolve, reject}) === 1) {
+        setImmediate(commit);
+      }
+    });
+}
+
+export function connectSqlite(file) {
+  const config = {database: () => openFile(file)};
+  const dialect = Object.assign(new SqliteDialect(config), {
+    createDriver: () => new WriteLockingDriver(config),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+  const db = new Kysely({dialect});
+  return {db, write: groupCommits(db)};
+}

@@ -1,0 +1,27 @@
+import {found} from '../../http/errors.js';
+
+export const userView = row => ({
+  id: row.id,
+  gymId: row.gymId,
+  role: row.role,
+  displayName: row.displayName,
+  email: row.email,
+  goal: row.goal,
+  units: row.units,
+  active: Boolean(row.active),
+  wipes: row.wipes,
+});
+
+/** Stands in for the name of a coach whose account was erased. */
+export const FORMER_COACH = 'Former coach';
+
+const findUser = (db, match) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where(eb => eb.and(match))
+    .executeTakeFirst();
+
+export const findUserByEmail = (db, {gymId, email}) => findUser(db, {gymId, email});
+
+export const userOfGym = async (db, gymId, id) => found(await findUser(db, {gymId, id}), 'member');

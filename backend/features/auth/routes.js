@@ -1,0 +1,40 @@
+import {refreshTokenSchema, tokenRequestSchema} from '../../../rules/schemas/auth.js';
+import {currentTime} from '../../database/columns.js';
+import {PUBLIC} from '../../http/access.js';
+import {Refusal} from '../../http/errors.js';
+import {beginSignIn, endSignIn, refreshSignIn} from './signIns.js';
+
+export async function authRoutes(app) {
+  async function tokensFrom(grant, proof) {
+    const {accessTokenSeconds} = app.settings;
+    const tokens = await app.write(trx => grant(trx, proof, accessTokenSeconds, currentTime()));
+    if (!tokens) {
+      throw new Refusal(401, 'unauthorized', 'Your sign-in has ended. Sign in again.');
+    }
+    return tokens;
+  }
+
+  app.post(
+    '/auth/token',
+    {
+      config: PUBLIC,
+      schema: {summary: 'Trade a sign-in code for tokens', body: tokenRequestSchema},
+    },
+    ({body}) => tokensFrom(beginSignIn, body),
+  );
+
+  app.post(
+    '/auth/refresh',
+    {config: PUBLIC, schema: {summary: 'Renew the tokens', body: refreshTokenSchema}},
+    ({body}) => tokensFrom(refreshSignIn, body.refreshToken),
+  );
+
+  app.post(
+    '/auth/sign-out',
+    {config: PUBLIC, schema: {summary: 'End a sign-in', body: refreshTokenSchema}},
+    async ({body}) => {
+      await app.write(trx => endSignIn(trx, body.refreshToken));
+      return {signedOut: true};
+    },
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  exerciseChangeSchema,
+  exerciseSchema,
+  machineChangeSchema,
+  machineSchema,
+} from '../../../rules/schemas/catalogue.js';
+import {STAFF} from '../../http/access.js';
+import {idParams} from '../../http/params.js';
+import {requirePhoto} from '../media/photos.js';
+import {catalogueOf, requireMachines} from './catalogue.js';
+import {saveExercise, saveMachine} from './writes.js';
+
+export async function catalogueRoutes(app) {
+  const storeMachine = ({actor: {gymId}, params, body}) =>
+    app.write(async trx => {
+      await requirePhoto(trx, body.photoKey, {gymId});
+      return saveMachine(trx, {gymId, id: params.id}, body);
+    });
+
+  async function storeExercise({actor, params, body}) {
+    requireMachines(await catalogueOf(app.db, actor), [body.machineId]);
+    return app.write(trx => saveExercise(trx, {gymId: actor.gymId, id: params.id}, body));
+  }
+
+  const adding = (summary, body) => ({config: STAFF, schema: {summary, body}});
+  const changing = (summary, body) => ({config: STAFF, schema: {summary, body, params: idParams}});
+
+  app.post('/machines', adding('Add a machine', machineSchema), storeMachine);
+  app.patch(
+    '/machines/:id',
+    changing('Change or retire a machine', machineChangeSchema),
+    storeMachine,
+  );
+  app.post('/exercises', adding('Add an exercise', exerciseSchema), storeExercise);
+  app.patch(
+    '/exercises/:id',
+    changing('Change or retire an exercise', exerciseChangeSchema),
+    storeExercise,
+  );
+}

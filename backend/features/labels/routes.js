@@ -1,0 +1,61 @@
+import QRCode from 'qrcode';
+import {z} from 'zod';
+import {labelsSchema} from '../../../rules/schemas/catalogue.js';
+import {isStaff} from '../../../rules/vocabulary.js';
+import {currentTime} from '../../database/columns.js';
+import {STAFF} from '../../http/access.js';
+import {Refusal} from '../../http/errors.js';
+import {sendPage} from '../../http/pages.js';
+import {actorById} from '../auth/actors.js';
+import {issueTicket, readTicket} from '../auth/tickets.js';
+import {catalogueOf, requireMachines} from '../catalogue/catalogue.js';
+
+// Printing happens in a browser, which has no access token, so the link carries a ticket.
+
+export async function labelRoutes(app) {
+  app.post(
+    '/labels',
+    {
+      config: STAFF,
+      schema: {summary: 'A link to printable QR labels', body: labelsSchema.nullish()},
+    },
+    async ({actor, body}) => {
+      const machineId = body?.machineId ?? null;
+      requireMachines(await catalogueOf(app.db, actor), [machineId]);
+      const ticket = {purpose: 'labels', userId: actor.id, detail: machineId};
+      return {path: `/labels/${await app.write(trx => issueTicket(trx, ticket, currentTime()))}`};
+    },
+  );
+}
+
+const labelFor = async ({number, name, qrCode}) => ({
+  number,
+  name,
+  svg: await QRCode.toString(qrCode, {type: 'svg', errorCorrectionLevel: 'Q'}),
+});
+
+export async function labelPages(app) {
+  app.get(
+    '/labels/:ticket',
+    {schema: {summary: 'The printable labels', params: z.object({ticket: z.string()})}},
+    async ({params}, reply) => {
+      const ticket = await readTicket(app.db, params.ticket, 'labels', currentTime());
+      const actor = ticket && (await actorById(app.db, ticket.userId));
+      if (!isStaff(actor?.role)) {
+        throw new Refusal(
+          404,
+          'not_found',
+          'This link has expired. Open the labels from the app again.',
+        );
+      }
+      const {machines} = await catalogueOf(app.db, actor);
+      const wanted = [...machines.values()].filter(machine =>
+        ticket.detail ? machine.id === ticket.detail : machine.active,
+      );
+      return sendPage(reply, 'labels', {
+        gymName: actor.gymName,
+        labels: await Promise.all(wanted.map(labelFor)),
+      });
+    },
+  );
+}

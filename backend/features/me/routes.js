@@ -1,0 +1,27 @@
+import {z} from 'zod';
+import {idSchema} from '../../../rules/schemas/fields.js';
+import {profileChangeSchema, stickyNoteSchema} from '../../../rules/schemas/me.js';
+import {updateUser} from '../accounts/profile.js';
+import {userView} from '../accounts/users.js';
+import {saveStickyNote} from './stickyNotes.js';
+
+export async function meRoutes(app) {
+  app.patch(
+    '/me',
+    {schema: {summary: 'Set own goal, units or push token', body: profileChangeSchema}},
+    async ({actor, body}) => userView(await app.write(trx => updateUser(trx, actor, body))),
+  );
+
+  app.put(
+    '/me/notes/:exerciseId',
+    {
+      schema: {
+        summary: 'Set or remove a sticky note',
+        params: z.object({exerciseId: idSchema}),
+        body: stickyNoteSchema,
+      },
+    },
+    ({actor, params, body}) =>
+      app.write(trx => saveStickyNote(trx, actor, params.exerciseId, body.note)),
+  );
+}

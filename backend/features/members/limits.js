@@ -1,0 +1,8 @@
+import {DEFAULT_LIMITS} from '../../../rules/planLimits.js';
+import {fromJson} from '../../database/columns.js';
+import {updateUser} from '../accounts/profile.js';
+
+export const limitsOf = user => fromJson(user.buildLimits) ?? DEFAULT_LIMITS;
+
+export const setLimits = async (trx, member, limits) =>
+  limitsOf(await updateUser(trx, member, {buildLimits: JSON.stringify(limits)}));

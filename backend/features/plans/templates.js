@@ -1,0 +1,36 @@
+import {v7 as newId} from 'uuid';
+import {found} from '../../http/errors.js';
+import {orderedDays} from './days.js';
+
+const templateView = ({id, name, goal, starter, days}) => ({
+  id,
+  name,
+  goal,
+  starter: Boolean(starter),
+  days: JSON.parse(days),
+});
+
+export const templatesOf = async (db, gymId) =>
+  (
+    await db
+      .selectFrom('planTemplates')
+      .selectAll()
+      .where('gymId', '=', gymId)
+      .orderBy('id')
+      .execute()
+  ).map(templateView);
+
+export async function addTemplate(trx, gymId, {name, goal, days, starter = false}) {
+  const row = {id: newId(), gymId, name, goal, starter, days: JSON.stringify(orderedDays(days))};
+  await trx.insertInto('planTemplates').values(row).execute();
+  return templateView(row);
+}
+
+export async function deleteTemplate(trx, gymId, id) {
+  const deleted = await trx
+    .deleteFrom('planTemplates')
+    .where(eb => eb.and({gymId, id}))
+    .returning('id')
+    .executeTakeFirst();
+  return {...found(deleted, 'template'), deleted: true};
+}

@@ -1,0 +1,78 @@
+import {z} from 'zod';
+import {choiceSchema} from '../../../rules/schemas/fields.js';
+import {
+  changeRequestSchema,
+  messageSchema,
+  readMarkSchema,
+  replySchema,
+  requestStatusSchema,
+} from '../../../rules/schemas/requests.js';
+import {isStaff, REQUEST_STATUS_NAMES} from '../../../rules/vocabulary.js';
+import {currentTime} from '../../database/columns.js';
+import {STAFF} from '../../http/access.js';
+import {cursorParam} from '../../http/paging.js';
+import {idParams, queryParam} from '../../http/params.js';
+import {contextOf, listRequests, requestFor} from './queries.js';
+import {addFollowUp, addReply, markDone, markRead, openRequest} from './writes.js';
+
+const listQuery = z.object({
+  status: queryParam(choiceSchema('The status', REQUEST_STATUS_NAMES)),
+  cursor: cursorParam,
+});
+
+export async function requestRoutes(app) {
+  app.post(
+    '/change-requests',
+    {schema: {summary: 'Ask for a plan or a change to it', body: changeRequestSchema}},
+    ({actor, body}) => app.write(trx => openRequest(trx, actor, body, currentTime())),
+  );
+
+  app.get(
+    '/change-requests',
+    {schema: {summary: "Own requests, or for staff the gym's", querystring: listQuery}},
+    ({actor, query}) => listRequests(app.db, actor, query),
+  );
+
+  app.get(
+    '/change-requests/:id',
+    {schema: {summary: 'A thread', params: idParams}},
+    async ({actor, params}) => {
+      const request = await requestFor(app.db, actor, params.id);
+      return isStaff(actor.role)
+        ? {...request, context: await contextOf(app.db, request)}
+        : request;
+    },
+  );
+
+  app.post(
+    '/change-requests/:id/messages',
+    {schema: {summary: 'Add to an own thread', params: idParams, body: messageSchema}},
+    ({actor, params, body}) =>
+      app.write(trx => addFollowUp(trx, actor, params.id, body, currentTime())),
+  );
+
+  app.post(
+    '/change-requests/:id/reply',
+    {
+      config: STAFF,
+      schema: {summary: 'Reply, perhaps with a changed plan', params: idParams, body: replySchema},
+    },
+    ({actor, params, body}) =>
+      app.write(trx => addReply(trx, actor, params.id, body, currentTime())),
+  );
+
+  app.post(
+    '/change-requests/:id/read',
+    {schema: {summary: 'Mark messages as read', params: idParams, body: readMarkSchema}},
+    ({actor, params, body}) => app.write(trx => markRead(trx, actor, params.id, body.count)),
+  );
+
+  app.patch(
+    '/change-requests/:id',
+    {
+      config: STAFF,
+      schema: {summary: 'Mark a request done', params: idParams, body: requestStatusSchema},
+    },
+    ({actor, params}) => app.write(trx => markDone(trx, actor, params.id, currentTime())),
+  );
+}

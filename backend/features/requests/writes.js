@@ -1,0 +1,131 @@
+import {v7 as newId} from 'uuid';
+import {toJson} from '../../database/columns.js';
+import {forbidden, found, Refusal} from '../../http/errors.js';
+import {updateUser} from '../accounts/profile.js';
+import {catalogueOf, requireExercises} from '../catalogue/catalogue.js';
+import {findPlanRow} from '../plans/queries.js';
+import {savePlan} from '../plans/writes.js';
+import {touchGym, touchUser} from '../sync/revisions.js';
+import {findByClientId, readsAsStaff, requestFor} from './queries.js';
+
+/** Runs `change(request)` under the member's lock, and stores the columns that it gives, if any. */
+async function changeThread(trx, actor, idOrClientId, change) {
+  const {id, memberId} = await requestFor(trx, actor, idOrClientId);
+  await touchUser(trx, memberId, 'requestsRev');
+  const columns = await change(await requestFor(trx, actor, id));
+  if (columns) {
+    await trx.updateTable('changeRequests').set(columns).where('id', '=', id).execute();
+    await touchGym(trx, actor.gymId, 'inboxRev');
+  }
+  return requestFor(trx, actor, id);
+}
+
+const appendMessage = (
+  trx,
+  request,
+  author,
+  {clientId, message, fromStaff, planChange = null},
+  now,
+) =>
+  trx
+    .insertInto('requestMessages')
+    .values({
+      requestId: request.id,
+      position: request.messages.length,
+      id: newId(),
+      clientId,
+      authorId: author.id,
+      fromStaff,
+      message,
+      planChange: toJson(planChange),
+      createdAt: now,
+    })
+    .execute();
+
+const hasArrived = (request, author, {clientId}) =>
+  request.messages.some(message => message.clientId === clientId && message.authorId === author.id);
+
+export async function openRequest(trx, actor, input, now) {
+  const {clientId, planId, planItemId, exerciseId, goal} = input;
+  await touchUser(trx, actor.id, 'requestsRev');
+  const repeat = await findByClientId(trx, actor.id, clientId);
+  if (repeat) {
+    return requestFor(trx, actor, repeat.id);
+  }
+  requireExercises(await catalogueOf(trx, actor), [exerciseId]);
+  if (planId) {
+    found(await findPlanRow(trx, actor.id, planId), 'plan');
+  }
+  if (goal) {
+    await updateUser(trx, actor, {goal});
+  }
+  const id = newId();
+  await trx
+    .insertInto('changeRequests')
+    .values({
+      id,
+      gymId: actor.gymId,
+      memberId: actor.id,
+      clientId,
+      planId,
+      planItemId,
+      exerciseId,
+      goal,
+      status: 'open',
+      createdAt: now,
+      updatedAt: now,
+      waitingSince: now,
+    })
+    .execute();
+  await appendMessage(trx, {id, messages: []}, actor, {...input, fromStaff: false}, now);
+  await touchGym(trx, actor.gymId, 'inboxRev');
+  return requestFor(trx, actor, id);
+}
+
+export const addFollowUp = (trx, actor, id, input, now) =>
+  changeThread(trx, actor, id, async request => {
+    if (readsAsStaff(actor, request)) {
+      throw forbidden('This thread belongs to a member. Send a reply instead.');
+    }
+    if (hasArrived(request, actor, input)) {
+      return null;
+    }
+    await appendMessage(trx, request, actor, {...input, fromStaff: false}, now);
+    // A second message does not send the member to the back of the queue.
+    return {status: 'open', updatedAt: now, waitingSince: request.waitingSince ?? now};
+  });
+
+export const addReply = (trx, actor, id, input, now) =>
+  changeThread(trx, actor, id, async request => {
+    if (hasArrived(request, actor, input)) {
+      return null;
+    }
+    if (input.plan && input.plan.memberId !== request.memberId) {
+      throw new Refusal(
+        422,
+        'wrong_member',
+        'This plan is not for the member who sent the request.',
+      );
+    }
+    const planChange = input.plan && (await savePlan(trx, actor, input.plan, now)).change;
+    await appendMessage(trx, request, actor, {...input, fromStaff: true, planChange}, now);
+    const readByStaff = request.messages.length + 1;
+    return {status: 'answered', updatedAt: now, waitingSince: null, readByStaff};
+  });
+
+export const markRead = (trx, actor, id, count) =>
+  changeThread(trx, actor, id, request => {
+    const column = readsAsStaff(actor, request) ? 'readByStaff' : 'readByMember';
+    const seen = Math.min(count, request.messages.length);
+    // A mark that arrives late never makes a message unread again.
+    return eb => ({
+      [column]: eb.case().when(column, '<', seen).then(seen).else(eb.ref(column)).end(),
+    });
+  });
+
+export const markDone = (trx, actor, id, now) =>
+  changeThread(trx, actor, id, ({status, messages}) =>
+    status === 'done'
+      ? null
+      : {status: 'done', updatedAt: now, waitingSince: null, readByStaff: messages.length},
+  );

@@ -1,0 +1,57 @@
+import {fromJson} from '../../database/columns.js';
+import {prepared} from '../../database/prepared.js';
+import {pageOf} from '../../http/paging.js';
+
+const sessionsOf = (db, memberId) => db.selectFrom('sessions').where('memberId', '=', memberId);
+
+/** Leaves out the deleted ones, which have no start. */
+export const liveSessionsOf = (db, memberId) =>
+  sessionsOf(db, memberId).where('startedAt', 'is not', null);
+
+export const parseSessions = rows => rows.map(row => JSON.parse(row.json));
+
+const sessionsByClientId = prepared((db, {memberId, clientId}) =>
+  sessionsOf(db, memberId).select(['json', 'copyHashes']).where('clientId', '=', clientId),
+);
+
+/** → `{session, json, copyHashes}`, where `session` is null for a deleted one; or undefined */
+export async function findStoredSession(db, memberId, clientId) {
+  const [row] = await sessionsByClientId(db, {memberId, clientId});
+  return row && {...row, session: fromJson(row.json)};
+}
+
+export const sessionsStartedSince = prepared((db, {memberId, since}) =>
+  sessionsOf(db, memberId)
+    .select('json')
+    .where('startedAt', '>=', since)
+    .orderBy('startedAt', 'desc'),
+);
+
+export const sessionsChangedSince = prepared((db, {memberId, sessionsRev}) =>
+  sessionsOf(db, memberId).select(['clientId', 'json']).where('changedAtRev', '>', sessionsRev),
+);
+
+/** Newest first by default → `{rows, nextCursor}` */
+export const pageOfSessions = (db, memberId, {before, cursor, direction = 'desc'}) =>
+  pageOf(
+    liveSessionsOf(db, memberId)
+      .select(['clientId', 'startedAt', 'json'])
+      .$if(Boolean(before), query => query.where('startedAt', '<', before)),
+    {by: 'startedAt', id: 'clientId', direction, cursor},
+  );
+
+export const latestSessions = async (db, memberId, count) =>
+  parseSessions(
+    await liveSessionsOf(db, memberId)
+      .select('json')
+      .orderBy('startedAt', 'desc')
+      .limit(count)
+      .execute(),
+  );
+
+/** A column for a query over `users`. */
+export const lastTrainedAt = eb =>
+  eb
+    .selectFrom('sessions')
+    .select(eb.fn.max('startedAt').as('latest'))
+    .whereRef('sessions.memberId', '=', 'users.id');

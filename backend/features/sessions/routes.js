@@ -1,0 +1,67 @@
+import {z} from 'zod';
+import {idSchema, timeSchema} from '../../../rules/schemas/fields.js';
+import {sessionSchema} from '../../../rules/schemas/sessions.js';
+import {currentTime} from '../../database/columns.js';
+import {found} from '../../http/errors.js';
+import {jsonList, jsonObject, sendJson} from '../../http/json.js';
+import {cursorParam} from '../../http/paging.js';
+import {idParams, queryParam} from '../../http/params.js';
+import {catalogueOf} from '../catalogue/catalogue.js';
+import {trainingCsv} from './csv.js';
+import {pageOfSessions} from './queries.js';
+import {progressOf} from './setLogs.js';
+import {deleteSession, deleteTrainingData, saveSession} from './writes.js';
+
+export async function sessionRoutes(app) {
+  app.post(
+    '/sessions',
+    {schema: {summary: 'Store a workout, or a correction of one', body: sessionSchema}},
+    async ({actor, body}, reply) =>
+      sendJson(reply, await app.write(trx => saveSession(trx, actor, body, currentTime()))),
+  );
+
+  app.get(
+    '/sessions',
+    {
+      schema: {
+        summary: 'Own workouts, newest first',
+        querystring: z.object({before: queryParam(timeSchema), cursor: cursorParam}),
+      },
+    },
+    async ({actor, query}, reply) => {
+      const {rows, nextCursor} = await pageOfSessions(app.db, actor.id, query);
+      const items = jsonList(rows.map(row => row.json));
+      return sendJson(reply, jsonObject({items, nextCursor: JSON.stringify(nextCursor)}));
+    },
+  );
+
+  app.delete(
+    '/sessions/:clientId',
+    {schema: {summary: 'Delete a workout', params: z.object({clientId: idSchema})}},
+    ({actor, params}) => app.write(trx => deleteSession(trx, actor, params.clientId)),
+  );
+
+  app.get(
+    '/exercises/:id/progress',
+    {schema: {summary: "An exercise's chart points, all time", params: idParams}},
+    async ({actor, params}) => {
+      const {exercises} = await catalogueOf(app.db, actor);
+      const {id} = found(exercises.get(params.id), 'exercise');
+      return {items: await progressOf(app.db, actor.id, id, exercises)};
+    },
+  );
+
+  app.get('/me/training.csv', {schema: {summary: 'Every set, as CSV'}}, async ({actor}, reply) => {
+    const {exercises} = await catalogueOf(app.db, actor);
+    return reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', 'attachment; filename="training.csv"')
+      .send(trainingCsv(app.db, actor.id, exercises));
+  });
+
+  app.delete(
+    '/me/training-data',
+    {schema: {summary: 'Delete all own workouts, records and trophies'}},
+    ({actor}) => app.write(trx => deleteTrainingData(trx, actor, currentTime())),
+  );
+}

@@ -1,0 +1,144 @@
+import {randomUUID} from 'node:crypto';
+import {toKg} from '../../../rules/units.js';
+import {fromInserted, toJson} from '../../database/columns.js';
+import {prepared} from '../../database/prepared.js';
+import {Refusal} from '../../http/errors.js';
+import {fingerprint} from '../../secrets.js';
+import {updateUser} from '../accounts/profile.js';
+import {userView} from '../accounts/users.js';
+import {catalogueOf, requireExercises} from '../catalogue/catalogue.js';
+import {touchUser} from '../sync/revisions.js';
+import {updateEarlier} from './earlier.js';
+import {findStoredSession} from './queries.js';
+import {updateRecords} from './records.js';
+import {exerciseIdsOf, indexSets, unindexSets} from './setLogs.js';
+
+const CONTENT = ['changedAtRev', 'startedAt', 'copyHashes', 'json'];
+
+const upsertSession = prepared(
+  (db, {memberId, clientId, changedAtRev, startedAt, copyHashes, json}) =>
+    db
+      .insertInto('sessions')
+      .values({memberId, clientId, changedAtRev, startedAt, copyHashes, json})
+      .onConflict(conflict =>
+        conflict.columns(['memberId', 'clientId']).doUpdateSet(fromInserted(CONTENT)),
+      ),
+);
+
+const deletedReply = clientId => ({clientId, deleted: true});
+
+/** Puts `next` in place of `previous`, either of which may be null, and updates all that follows. */
+async function replaceSession(trx, member, {clientId, previous, next, copyHashes = null}) {
+  const json = toJson(next);
+  await upsertSession(trx, {
+    memberId: member.id,
+    clientId,
+    changedAtRev: member.sessionsRev,
+    startedAt: next?.startedAt ?? null,
+    copyHashes,
+    json,
+  });
+  if (previous) {
+    await unindexSets(trx, previous);
+  }
+  if (next) {
+    await indexSets(trx, next);
+  }
+  if (previous || next) {
+    await updateEarlier(trx, member, previous, next);
+    await updateRecords(trx, member, previous, next);
+  }
+  return json;
+}
+
+/** The phone's times are moved onto the server's clock by what it said the time of sending was. */
+function predatesWipe(member, {wipes, sentAt, finishedAt}, now) {
+  if (!member.wipedAt || wipes >= member.wipes) {
+    return false;
+  }
+  const phoneIsBehindMs = Date.parse(now) - Date.parse(sentAt ?? now);
+  return Date.parse(finishedAt) + phoneIsBehindMs <= Date.parse(member.wipedAt);
+}
+
+// Set ids stay out of the fingerprint, since the server makes those that a sender leaves out.
+function contentOf({
+  clientId,
+  revision,
+  planDayId,
+  label,
+  note,
+  startedAt,
+  finishedAt,
+  targets,
+  sets,
+}) {
+  return {
+    clientId,
+    revision,
+    planDayId,
+    label,
+    note,
+    startedAt,
+    finishedAt,
+    targets,
+    sets: sets.map(set => ({...set, id: undefined, weightKg: toKg(set.weightKg, 'kg')})),
+  };
+}
+
+/** Takes a workout or a correction of one. → the reply, as JSON text */
+export async function saveSession(trx, actor, copy, now) {
+  const {clientId} = copy;
+  const member = await touchUser(trx, actor.id, 'sessionsRev');
+  const stored = await findStoredSession(trx, actor.id, clientId);
+  const previous = stored?.session ?? null;
+  if (stored ? !previous : predatesWipe(member, copy, now)) {
+    await replaceSession(trx, member, {clientId, previous: null, next: null});
+    return JSON.stringify(deletedReply(clientId));
+  }
+
+  const content = contentOf(copy);
+  const hash = fingerprint(content);
+  const knownHashes = stored?.copyHashes.split(' ') ?? [];
+  if (knownHashes.includes(hash)) {
+    return stored.json;
+  }
+  if (previous && copy.revision <= previous.revision) {
+    throw new Refusal(
+      409,
+      'session_conflict',
+      'This workout was also corrected on another device. Choose which version to keep.',
+      {current: previous},
+    );
+  }
+  requireExercises(await catalogueOf(trx, actor), exerciseIdsOf(copy));
+
+  content.sets.forEach((set, position) => {
+    set.id = copy.sets[position].id ?? randomUUID();
+  });
+  const next = {id: previous?.id ?? randomUUID(), memberId: actor.id, ...content};
+  const copyHashes = [...knownHashes, hash].join(' ');
+  return replaceSession(trx, member, {clientId, previous, next, copyHashes});
+}
+
+export async function deleteSession(trx, actor, clientId) {
+  const member = await touchUser(trx, actor.id, 'sessionsRev');
+  const previous = (await findStoredSession(trx, actor.id, clientId))?.session ?? null;
+  await replaceSession(trx, member, {clientId, previous, next: null});
+  return deletedReply(clientId);
+}
+
+export async function deleteTrainingData(trx, actor, now) {
+  const {wipes, sessionsRev} = await touchUser(trx, actor.id, 'sessionsRev');
+  await trx
+    .updateTable('sessions')
+    .set({changedAtRev: sessionsRev, startedAt: null, copyHashes: null, json: null})
+    .where('memberId', '=', actor.id)
+    .where('startedAt', 'is not', null)
+    .execute();
+  for (const table of ['setLogs', 'personalRecords', 'earlierSummaries', 'trophyAwards']) {
+    await trx.deleteFrom(table).where('memberId', '=', actor.id).execute();
+  }
+  await touchUser(trx, actor.id, 'earlierRev');
+  await touchUser(trx, actor.id, 'recordsRev');
+  return userView(await updateUser(trx, actor, {wipes: wipes + 1, wipedAt: now}));
+}

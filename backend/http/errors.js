@@ -1,0 +1,75 @@
+import {MAX_BODY_BYTES, MAX_PHOTO_BYTES} from '../../rules/sizeLimits.js';
+
+/** A "no" with a message fit for people. `extra` is sent beside `error`. */
+export class Refusal extends Error {
+  constructor(status, code, message, extra) {
+    super(message);
+    Object.assign(this, {status, code, extra});
+  }
+}
+
+export const forbidden = message => new Refusal(403, 'forbidden', message);
+
+/** Also the answer for what belongs to someone else, so that its existence stays unknown. */
+export const notFound = what => new Refusal(404, 'not_found', `This ${what} was not found.`);
+
+export function found(value, what) {
+  if (!value) {
+    throw notFound(what);
+  }
+  return value;
+}
+
+const megabytes = bytes => `${bytes / 1024 / 1024} MB`;
+
+const FRAMEWORK_REFUSALS = {
+  FST_ERR_CTP_BODY_TOO_LARGE: [
+    'too_large',
+    `A request can be at most ${megabytes(MAX_BODY_BYTES)}.`,
+  ],
+  FST_REQ_FILE_TOO_LARGE: ['too_large', `A photo can be at most ${megabytes(MAX_PHOTO_BYTES)}.`],
+  FST_ERR_CTP_INVALID_JSON_BODY: ['invalid', 'The body is not valid JSON.'],
+};
+
+// A lock that timed out, a deadlock, or a row that another transaction has just erased.
+const COLLISIONS = ['SQLITE_BUSY', 'SQLITE_CONSTRAINT_FOREIGNKEY', '40P01', '23503'];
+
+function invalidInput([{instancePath, message}]) {
+  const field = instancePath.slice(1).replaceAll('/', '.');
+  // Zod's own wording, and ours for ids and times, don't say which field is meant.
+  const namesField = !field || !/^(Invalid|This is not|Give the time)/.test(message);
+  const refusal = new Refusal(400, 'invalid', namesField ? message : `${field}: ${message}`);
+  return Object.assign(refusal, {field});
+}
+
+export function asRefusal(error) {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (error.validation) {
+    return invalidInput(error.validation);
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    const [code, message] = FRAMEWORK_REFUSALS[error.code] ?? ['invalid', error.message];
+    return new Refusal(error.statusCode, code, message);
+  }
+  return COLLISIONS.includes(error.code)
+    ? new Refusal(503, 'busy', 'The server is busy. Try again.')
+    : new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
+}
+
+/** An error handler that hands each error, as a Refusal, to `send`. */
+export const handleErrors = send => (error, request, reply) => {
+  const refusal = asRefusal(error);
+  if (refusal.status >= 500) {
+    // Only these fields: a database error's others can quote what a person wrote.
+    request.log.error({code: error.code, stack: error.stack}, 'request failed');
+  }
+  return send(reply.code(refusal.status), refusal);
+};
+
+export const sendJsonError = handleErrors((reply, {code, message, field, extra}) =>
+  reply
+    .type('application/json')
+    .send({error: {code, message, field: field || undefined}, ...extra}),
+);

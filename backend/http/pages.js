@@ -1,0 +1,66 @@
+import {fileURLToPath} from 'node:url';
+import helmet from '@fastify/helmet';
+import serveFiles from '@fastify/static';
+import {Eta} from 'eta';
+import {makeRoutesPublic} from './access.js';
+import {handleErrors} from './errors.js';
+
+const folder = name => fileURLToPath(new URL(`../${name}`, import.meta.url));
+
+const eta = new Eta({views: folder('pages'), cache: true});
+
+const SELF = ["'self'"];
+
+// The browser build shows the sign-in page in a frame.
+const PAGE_POLICY = {
+  defaultSrc: ["'none'"],
+  baseUri: ["'none'"],
+  scriptSrc: SELF,
+  styleSrc: SELF,
+  fontSrc: SELF,
+  imgSrc: SELF,
+  formAction: SELF,
+  frameAncestors: SELF,
+};
+
+// react-native-web writes its styles into style elements, and photos are held in memory.
+const BROWSER_BUILD_POLICY = {
+  ...PAGE_POLICY,
+  styleSrc: [...SELF, "'unsafe-inline'"],
+  imgSrc: [...SELF, 'data:', 'blob:'],
+  connectSrc: [...SELF, 'data:', 'blob:'],
+  frameSrc: SELF,
+  manifestSrc: SELF,
+};
+
+function openToBrowsers(scope, directives) {
+  makeRoutesPublic(scope);
+  return scope.register(helmet, {contentSecurityPolicy: {useDefaults: false, directives}});
+}
+
+export const sendPage = (reply, template, data) =>
+  reply
+    .type('text/html; charset=utf-8')
+    .header('cache-control', 'no-store')
+    .send(eta.render(template, data));
+
+/** The pages that the server renders itself. */
+export async function serverPages(scope, {routes}) {
+  await openToBrowsers(scope, PAGE_POLICY);
+  scope.setErrorHandler(
+    handleErrors((reply, {code, message}) =>
+      sendPage(reply, 'notice', {
+        theme: reply.request.query?.theme,
+        title: "This page can't be shown",
+        text: code === 'invalid' ? 'Go back to the app and start again.' : message,
+      }),
+    ),
+  );
+  scope.register(serveFiles, {root: folder('pages/assets'), prefix: '/pages/'});
+  routes.forEach(plugin => scope.register(plugin));
+}
+
+export async function browserBuild(scope) {
+  await openToBrowsers(scope, BROWSER_BUILD_POLICY);
+  scope.register(serveFiles, {root: folder('public')});
+}

@@ -1,0 +1,10 @@
+import {z} from 'zod';
+import {idSchema, textSchema} from '../../rules/schemas/fields.js';
+import {MAX_NAME_LENGTH} from '../../rules/sizeLimits.js';
+
+export const idParams = z.object({id: idSchema});
+
+/** A query parameter that may be left out or left empty. */
+export const queryParam = schema => z.preprocess(text => text || undefined, schema.optional());
+
+export const searchParam = textSchema('The search', MAX_NAME_LENGTH).default('');
