@@ -24,11 +24,21 @@ const elements = (html, tag) =>
 const formsOf = html =>
   elements(html, 'form').map(form => ({
     action: form.action ?? '',
+    buttons: elements(form.inner, 'button'),
     inputs: [...form.inner.matchAll(/<input\b[^>]*>/g)].map(([tag]) => attributesOf(tag)),
   }));
 
 /** What a test finds as `phone.page`. */
 function openPage(url, html, load) {
+  function post({action, inputs}, typed) {
+    const fields = inputs.map(({name, value = ''}) => [name, typed[name] ?? value]);
+    return load(new URL(action, url).href, {
+      method: 'POST',
+      headers: {'content-type': 'application/x-www-form-urlencoded', origin: new URL(url).origin},
+      body: new URLSearchParams(fields.filter(([name]) => name)).toString(),
+    });
+  }
+
   return {
     url,
     html,
@@ -44,12 +54,18 @@ function openPage(url, html, load) {
       if (!form) {
         throw new Error(`No form has the fields ${Object.keys(typed)}: ${textOf(html)}`);
       }
-      const fields = form.inputs.map(({name, value = ''}) => [name, typed[name] ?? value]);
-      return load(new URL(form.action, url).href, {
-        method: 'POST',
-        headers: {'content-type': 'application/x-www-form-urlencoded', origin: new URL(url).origin},
-        body: new URLSearchParams(fields.filter(([name]) => name)).toString(),
-      });
+      return post(form, typed);
+    },
+
+    /** Presses the button with this text, such as a demo account's. */
+    press(label) {
+      for (const form of formsOf(html)) {
+        const button = form.buttons.find(({inner}) => textOf(inner).includes(label));
+        if (button) {
+          return post({...form, inputs: [...form.inputs, button]}, {});
+        }
+      }
+      throw new Error(`No button says "${label}": ${textOf(html)}`);
     },
 
     follow(label) {
