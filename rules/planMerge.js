@@ -85,8 +85,10 @@ const mergePlan = (base, mine, theirs, policy) => ({
  *
  * `plan` has their `version`, so it can be saved over it. `conflicts` is the work that was passed
  * over, as `diffPlans` changes to `plan`: `before` is what was kept and `after` what was not.
+ * `passedOver` is the plan with every conflict settled the other way.
  */
 export function mergePlans(base, mine, theirs) {
   const plan = mergePlan(base, mine, theirs, KEPT);
-  return {plan, conflicts: diffPlans(plan, mergePlan(base, mine, theirs, PASSED_OVER))};
+  const passedOver = mergePlan(base, mine, theirs, PASSED_OVER);
+  return {plan, passedOver, conflicts: diffPlans(plan, passedOver)};
 }

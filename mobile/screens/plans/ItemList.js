@@ -1,0 +1,71 @@
+import {View} from 'react-native';
+import {supersetGroups} from '../../../rules/planEdits.js';
+import {ErrorText, List, ListRow, Text} from '../../components';
+import {useCatalogue} from '../../src/hooks/useCatalogue';
+import {exerciseName, itemText} from '../../src/text/plans';
+import {dotted} from '../../src/text/training';
+import {themedStyles} from '../../src/theme';
+
+/** Each item with its place in the day: "1", "2", or "3a" and "3b" for a superset. */
+const numbered = items =>
+  supersetGroups(items).flatMap((group, position) =>
+    group.map((item, index) => {
+      const letter = group.length > 1 ? String.fromCharCode(97 + index) : '';
+      return {item, place: `${position + 1}${letter}`, inSuperset: group.length > 1};
+    }),
+  );
+
+/** A day's exercises. `rowOf(item, name)` gives each row's further props; children follow them. */
+export function ItemList({items, rowOf, violations = [], children}) {
+  const styles = useStyles();
+  const {exercises, units} = useCatalogue();
+  return (
+    <List>
+      {numbered(items).map(({item, place, inSuperset}) => {
+        const name = exerciseName(exercises, item.exerciseId);
+        const isRetired = exercises.get(item.exerciseId)?.active === false;
+        const remarks = dotted(inSuperset && 'Superset', isRetired && 'Retired by the gym');
+        const badge = (
+          <View style={[styles.place, inSuperset && styles.linked]}>
+            <Text variant="pill" tone={inSuperset ? 'link' : 'secondary'} maxFontSizeMultiplier={1}>
+              {place}
+            </Text>
+          </View>
+        );
+        return (
+          <ListRow
+            key={item.id}
+            left={badge}
+            title={name}
+            detail={itemText(item, units)}
+            {...rowOf(item, name)}>
+            {remarks !== '' && (
+              <Text variant="pill" tone={isRetired ? 'warning' : 'link'}>
+                {remarks}
+              </Text>
+            )}
+            {item.note ? <Text variant="detail" tone="muted">{`“${item.note}”`}</Text> : null}
+            {violations
+              .filter(violation => violation.itemId === item.id)
+              .map(({limit, message}) => (
+                <ErrorText key={limit}>{message}</ErrorText>
+              ))}
+          </ListRow>
+        );
+      })}
+      {children}
+    </List>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  place: {
+    width: 30,
+    height: 30,
+    borderRadius: 15,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.inset,
+  },
+  linked: {backgroundColor: colors.linkTint},
+}));

@@ -1,0 +1,59 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button, Card, Column, Row, Text} from '../../components';
+import {dayText} from '../../src/text/dates';
+import {dotted} from '../../src/text/training';
+import {ChangeList} from './ChangeList';
+
+const FIRST_SHOWN = 4;
+
+/**
+ * A plan change, before and after. `byline` replaces who made it and when. Children are link
+ * buttons for its foot; other props go to the Card.
+ */
+export function PlanChangeCard({change, heading, byline, children, style, ...card}) {
+  const [showsAll, setShowsAll] = useState(false);
+  const {assigned, planName, changes, byName, at} = change;
+  const hasMore = !assigned && !showsAll && changes.length > FIRST_SHOWN;
+  const hasLinks = hasMore || Boolean(children);
+  const note = byline ?? dotted(byName, dayText(at));
+  return (
+    <Card style={[hasLinks && styles.overLinks, style]} {...card}>
+      {assigned ? (
+        <Column gap={4}>
+          <Text variant="caps">{heading ?? 'New plan'}</Text>
+          <Text variant="section">{planName}</Text>
+        </Column>
+      ) : (
+        <ChangeList
+          heading={heading ?? 'Plan changed'}
+          changes={hasMore ? changes.slice(0, FIRST_SHOWN) : changes}
+        />
+      )}
+      <Column gap={0}>
+        {note !== '' && (
+          <Text variant="detail" tone="muted">
+            {note}
+          </Text>
+        )}
+        {hasLinks && (
+          <Row wrap style={styles.links}>
+            {hasMore && (
+              <Button
+                kind="link"
+                title={`Show all ${changes.length}`}
+                onPress={() => setShowsAll(true)}
+              />
+            )}
+            {children}
+          </Row>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  overLinks: {paddingBottom: 4},
+  links: {columnGap: 20, rowGap: 0},
+});

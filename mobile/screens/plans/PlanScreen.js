@@ -1,0 +1,127 @@
+import {nextDay} from '../../../rules/nextDay.js';
+import {GOAL_NAMES} from '../../../rules/vocabulary.js';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Instructions,
+  List,
+  ListRow,
+  Pill,
+  Screen,
+  Text,
+  closeSheet,
+  showMenu,
+  showSheet,
+} from '../../components';
+import {useCatalogue} from '../../src/hooks/useCatalogue';
+import {useAccount, useAccountState} from '../../src/store/AccountContext';
+import {selectActivePlan, selectHistory, selectMe} from '../../src/store/selectors';
+import {itemText, planSummary} from '../../src/text/plans';
+import {dotted, exerciseDetail} from '../../src/text/training';
+import {DayHeading} from './DayHeading';
+import {ItemList} from './ItemList';
+import {PlanChangeCard} from './PlanChangeCard';
+
+function Choices({navigation}) {
+  const {outbox} = useAccount();
+  const {goal} = useAccountState(selectMe);
+  const maySelfBuild = useAccountState(state => state.gym?.selfBuildEnabled);
+  const chooseGoal = () =>
+    showMenu(
+      'Your goal',
+      Object.entries(GOAL_NAMES).map(([value, title]) => ({
+        title,
+        chosen: value === goal,
+        onPress: () => outbox.add('profile', {goal: value}),
+      })),
+    );
+  return (
+    <List>
+      <ListRow
+        icon="target"
+        title="Your goal"
+        detail={GOAL_NAMES[goal] ?? 'Not set yet'}
+        onPress={chooseGoal}
+      />
+      {maySelfBuild && (
+        <ListRow
+          icon="pencil-ruler"
+          title="Plan builder"
+          detail="Build your own, within your coach's limits"
+          onPress={() => navigation.navigate('PlanBuilder')}
+        />
+      )}
+    </List>
+  );
+}
+
+function ItemDetails({item, onAsk}) {
+  const {exercises, machines, units} = useCatalogue();
+  const exercise = exercises.get(item.exerciseId);
+  return (
+    <>
+      <Column gap={2}>
+        <Text variant="row">{itemText(item, units)}</Text>
+        <Text variant="detail">{exerciseDetail(exercise, machines)}</Text>
+        {item.note ? <Text variant="detail">{`“${item.note}”`}</Text> : null}
+      </Column>
+      <Instructions exercise={exercise} />
+      <Button kind="outline" icon="message-text-outline" title="Ask for a change" onPress={onAsk} />
+    </>
+  );
+}
+
+export function PlanScreen({navigation}) {
+  const plan = useAccountState(selectActivePlan);
+  const history = useAccountState(selectHistory);
+  const myId = useAccountState(state => state.me.id);
+  const ask = about => navigation.navigate('NewRequest', about);
+
+  if (!plan) {
+    return (
+      <Screen title="Your plan">
+        <EmptyState
+          icon="clipboard-text-outline"
+          title="Your coach has not assigned a plan yet"
+          text="Tell them your goal, and they will put one together."
+          action={{title: 'Request a plan', onPress: () => ask({askForPlan: true})}}
+        />
+        <Choices navigation={navigation} />
+      </Screen>
+    );
+  }
+
+  function showItem(item, title) {
+    function askAboutIt() {
+      closeSheet();
+      ask({exerciseId: item.exerciseId, planItemId: item.id});
+    }
+    showSheet({title, content: <ItemDetails item={item} onAsk={askAboutIt} />});
+  }
+
+  const {lastChange} = plan;
+  const author = plan.authorId === myId ? 'you' : plan.authorName;
+  const next = nextDay(plan, history);
+  return (
+    <Screen title="Your plan" footer={<Button title="Ask for a change" onPress={() => ask({})} />}>
+      <Column gap={2}>
+        <Text variant="hero">{plan.name}</Text>
+        <Text variant="detail">{dotted(planSummary(plan), author && `by ${author}`)}</Text>
+      </Column>
+      {lastChange?.changes?.length > 0 && !lastChange.assigned && (
+        <PlanChangeCard change={lastChange} heading="Last changed" />
+      )}
+      <Choices navigation={navigation} />
+      {plan.days.map(day => (
+        <Column key={day.id}>
+          <DayHeading day={day}>{day === next && <Pill text="Next" />}</DayHeading>
+          <ItemList
+            items={day.items}
+            rowOf={(item, name) => ({onPress: () => showItem(item, name)})}
+          />
+        </Column>
+      ))}
+    </Screen>
+  );
+}

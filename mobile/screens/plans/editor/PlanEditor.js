@@ -1,0 +1,160 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {diffPlans} from '../../../../rules/planDiff.js';
+import {addDay} from '../../../../rules/planEdits.js';
+import {limitViolations} from '../../../../rules/planLimits.js';
+import {planSchema, templateSchema} from '../../../../rules/schemas/plans.js';
+import {MAX_PLAN_DAYS} from '../../../../rules/sizeLimits.js';
+import {GOAL_NAMES} from '../../../../rules/vocabulary.js';
+import {
+  Banner,
+  Button,
+  ErrorText,
+  Fill,
+  Glyph,
+  IconButton,
+  Row,
+  Screen,
+  Text,
+  Touch,
+  askForText,
+  confirm,
+  showMenu,
+  showSheet,
+  showToast,
+} from '../../../components';
+import {newId} from '../../../src/device/ids';
+import {useCatalogue} from '../../../src/hooks/useCatalogue';
+import {useAccount} from '../../../src/store/AccountContext';
+import {limitTexts} from '../../../src/text/plans';
+import {counted, dotted} from '../../../src/text/training';
+import {GUTTER, TOUCH} from '../../../src/theme';
+import {ChangeList} from '../ChangeList';
+import {DayEditor} from './DayEditor';
+import {WeeklySets} from './WeeklySets';
+
+/** A sheet keeps the plan that it was opened with, so all of its edits undo as one. */
+function useUndo(plan, onChange) {
+  const [earlier, setEarlier] = useState([]);
+  return {
+    change(next) {
+      setEarlier(plans => (plans[0] === plan ? plans : [plan, ...plans]));
+      onChange(next);
+    },
+    canUndo: earlier.length > 0,
+    undo() {
+      setEarlier(earlier.slice(1));
+      onChange(earlier[0]);
+    },
+  };
+}
+
+/**
+ * The editor, for a coach and for a member's own plan. It leaves keeping and saving the `plan` to
+ * its screen, which gives the `footer` and further `options` for the menu. `base` is the plan as
+ * it was opened; `limits` make it a self-built one.
+ */
+export function PlanEditor({base, plan, member, limits, onChange, footer, options = []}) {
+  const {api} = useAccount();
+  const catalogue = useCatalogue();
+  const {change, canUndo, undo} = useUndo(plan, onChange);
+  const editing = {plan, catalogue, limits, onChange: change};
+  const violations = limits ? limitViolations(plan, limits, catalogue.exercises) : [];
+  const changes = diffPlans(base, plan);
+  const unsaved = counted(changes.length, 'unsaved change');
+
+  const rename = () =>
+    askForText({
+      title: 'Rename plan',
+      label: 'Plan name',
+      value: plan.name,
+      schema: planSchema.shape.name,
+      onSave: name => change({...plan, name}),
+    });
+
+  const saveTemplate = () =>
+    askForText({
+      title: 'Save as a template',
+      label: 'Template name',
+      hint: 'Every coach in your gym can start from it, weights and notes included.',
+      value: plan.name,
+      schema: templateSchema.shape.name,
+      async onSave(name) {
+        await api.plans.saveTemplate({name, goal: member.goal, days: plan.days});
+        showToast('Template saved');
+      },
+    });
+
+  async function discard() {
+    const question = {title: `Discard ${unsaved}?`, text: 'The plan goes back to how it was.'};
+    if (await confirm({...question, action: 'Discard', danger: true})) {
+      change(base);
+    }
+  }
+
+  const review = () => showSheet({title: unsaved, content: <ChangeList changes={changes} />});
+  const showOptions = () =>
+    showMenu(plan.name, [
+      changes.length > 0 && {title: `Review ${unsaved}`, icon: 'eye-outline', onPress: review},
+      !limits && {title: 'Save as a template', icon: 'bookmark-outline', onPress: saveTemplate},
+      changes.length > 0 && {title: 'Discard changes', icon: 'restore', onPress: discard},
+      {title: 'Rename plan', icon: 'pencil-outline', onPress: rename},
+      ...options,
+    ]);
+
+  const tools = (
+    <>
+      <IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={undo} />
+      <IconButton icon="dots-horizontal" label="Plan options" onPress={showOptions} />
+    </>
+  );
+  return (
+    <Screen
+      title={base.version > 0 ? 'Edit plan' : 'New plan'}
+      right={tools}
+      footer={footer}
+      scroll={false}>
+      <WeeklySets days={plan.days} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <Touch label={`Rename ${plan.name}`} style={styles.name} onPress={rename}>
+          <Row>
+            <Fill>
+              <Text variant="hero">{plan.name}</Text>
+              <Text variant="detail">
+                {dotted(
+                  !limits && member.displayName,
+                  GOAL_NAMES[member.goal],
+                  changes.length > 0 && unsaved,
+                ) || 'Your own plan'}
+              </Text>
+            </Fill>
+            <Glyph name="pencil-outline" tone="muted" />
+          </Row>
+        </Touch>
+        {limits && <Banner icon="ruler" text={limitTexts(limits).join(' · ')} />}
+        {plan.days.map(day => (
+          <DayEditor
+            key={day.id}
+            editing={editing}
+            day={day}
+            goal={member.goal}
+            violations={violations}
+          />
+        ))}
+        <ErrorText>{violations.find(violation => !violation.itemId)?.message}</ErrorText>
+        <Button
+          kind="outline"
+          icon="calendar-plus"
+          title="Add a day"
+          disabled={plan.days.length >= MAX_PLAN_DAYS}
+          onPress={() => change(addDay(plan, newId))}
+        />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: GUTTER, gap: 12},
+  name: {minHeight: TOUCH, paddingRight: 10},
+});

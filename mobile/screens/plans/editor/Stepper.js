@@ -1,0 +1,56 @@
+import {StyleSheet} from 'react-native';
+import {clamp} from '../../../../rules/planEdits.js';
+import {readNumber} from '../../../../rules/setValues.js';
+import {Column, ErrorText, Fill, IconButton, Input, Row, Text} from '../../../components';
+import {FONT, RADIUS, useColors} from '../../../src/theme';
+
+/**
+ * A number that can be typed or stepped. `value` is the typed text. `stepped(direction)` gives the
+ * next number where adding `step` would not do.
+ */
+export function Stepper({
+  label,
+  hint,
+  value,
+  onChange,
+  error,
+  step = 1,
+  min,
+  max,
+  stepped,
+  ...input
+}) {
+  const button = [styles.button, {backgroundColor: useColors().inset}];
+  const next =
+    stepped ?? (direction => clamp((readNumber(value) || 0) + direction * step, min, max));
+  const press = direction => () => onChange(String(next(direction)));
+  return (
+    <Column gap={4}>
+      <Row gap={6}>
+        <Fill gap={0}>
+          <Text variant="label">{label}</Text>
+          {hint ? <Text variant="detail">{hint}</Text> : null}
+        </Fill>
+        <IconButton icon="minus" label={`Lower ${label}`} style={button} onPress={press(-1)} />
+        <Input
+          label={label}
+          value={value}
+          onChangeText={onChange}
+          invalid={Boolean(error)}
+          inputMode="numeric"
+          selectTextOnFocus
+          maxFontSizeMultiplier={1.3}
+          style={styles.input}
+          {...input}
+        />
+        <IconButton icon="plus" label={`Raise ${label}`} style={button} onPress={press(1)} />
+      </Row>
+      <ErrorText>{error}</ErrorText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {borderRadius: RADIUS.control},
+  input: {width: 76, paddingHorizontal: 4, textAlign: 'center', fontFamily: FONT.bold},
+});

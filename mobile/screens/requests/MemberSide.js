@@ -1,0 +1,72 @@
+// A thread for the member whose request it is: read from the store, and written through the outbox.
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {lastPerformance} from '../../../rules/history.js';
+import {reportingErrors} from '../../components';
+import {newId} from '../../src/device/ids';
+import {useDraft} from '../../src/hooks/useDraft';
+import {useAccount, useAccountState} from '../../src/store/AccountContext';
+import {selectActivePlan, selectExercises, selectPerformances} from '../../src/store/selectors';
+import {requestSubject} from '../../src/text/requests';
+import {Composer} from './Composer';
+import {ContextCard} from './ContextCard';
+import {Conversation} from './Conversation';
+
+function FollowUp({requestClientId}) {
+  const {outbox} = useAccount();
+  const [draft, setDraft] = useDraft(`message/${requestClientId}`);
+
+  function send() {
+    outbox.add('message', {requestClientId, ...draft, message: draft.message.trim()});
+    setDraft(null);
+  }
+
+  // The text carries its clientId, so a double tap on Send makes one message.
+  return (
+    <Composer
+      placeholder="Message"
+      value={draft?.message ?? ''}
+      onChange={message => setDraft(message === '' ? null : {clientId: newId(), message})}
+      onSend={send}
+    />
+  );
+}
+
+export function MemberSide({request, navigation}) {
+  const {outbox} = useAccount();
+  const plan = useAccountState(selectActivePlan);
+  const exercises = useAccountState(selectExercises);
+  const history = useAccountState(selectPerformances);
+  const {clientId: requestClientId, exerciseId, unread} = request;
+  const count = request.messages.filter(message => !message.queued).length;
+  const viewPlan = () => navigation.navigate('Plan');
+
+  useFocusEffect(
+    useCallback(() => {
+      if (unread > 0) {
+        reportingErrors(() => outbox.add('readMark', {requestClientId, count}));
+      }
+    }, [outbox, requestClientId, unread, count]),
+  );
+
+  const context = (
+    <ContextCard
+      request={request}
+      plan={plan}
+      goal={request.goal}
+      lastSets={exerciseId && lastPerformance(history, exerciseId)?.sets}
+      hint="Opens your plan"
+      onPress={viewPlan}
+    />
+  );
+  return (
+    <Conversation
+      asStaff={false}
+      request={request}
+      title={requestSubject(request, exercises)}
+      context={context}
+      composer={<FollowUp requestClientId={requestClientId} />}
+      onViewPlan={viewPlan}
+    />
+  );
+}

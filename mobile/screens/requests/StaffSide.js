@@ -1,0 +1,175 @@
+// A thread for staff: fetched while it is open and never stored, with the tools to change the plan.
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
+import {diffPlans} from '../../../rules/planDiff.js';
+import {planProblem} from '../../../rules/planForms.js';
+import {Button, ErrorBanner, Remote, Screen, confirm, showToast} from '../../components';
+import {useRemote, useRemoteWrite} from '../../src/hooks/useRemote';
+import {planSummary} from '../../src/text/plans';
+import {dotted} from '../../src/text/training';
+import {themedStyles} from '../../src/theme';
+import {PlanChangeCard} from '../plans/PlanChangeCard';
+import {saveMerging} from '../plans/saveMerging';
+import {CoachTools} from './CoachTools';
+import {Composer} from './Composer';
+import {ContextCard} from './ContextCard';
+import {Conversation} from './Conversation';
+import {useReply} from './useReply';
+
+const POLL_MS = 2500;
+
+const standardText = ({activate}) =>
+  activate ? 'Here is your new plan.' : 'I have changed your plan.';
+
+function sendReply(api, requestId, {clientId, message, edit}) {
+  const text = message.trim() || standardText(edit);
+  const send = plan => api.requests.reply(requestId, {clientId, message: text, plan});
+  return edit ? saveMerging(edit, send) : send(null);
+}
+
+function StagedChange({edit: {base, plan, activate}, activePlan, onEdit, onDrop}) {
+  const styles = useStyles();
+  const change = {assigned: activate, planName: plan.name, changes: diffPlans(base, plan)};
+
+  async function drop() {
+    const question = {title: 'Drop this plan change?', text: 'Your message stays as you typed it.'};
+    if (await confirm({...question, action: 'Drop the change', danger: true})) {
+      onDrop();
+    }
+  }
+
+  return (
+    <PlanChangeCard
+      change={change}
+      heading="Goes with your reply"
+      byline={
+        activate ? dotted(planSummary(plan), activePlan && `replaces ${activePlan.name}`) : ''
+      }
+      style={styles.staged}>
+      <Button kind="link" title="Edit" onPress={onEdit} />
+      <Button kind="link" title="Drop" onPress={drop} />
+    </PlanChangeCard>
+  );
+}
+
+function useMarkRead({id, unread, messages}) {
+  const {mutate} = useRemoteWrite((api, count) => api.requests.markRead(id, count));
+  const count = messages.length;
+  useFocusEffect(
+    useCallback(() => {
+      if (unread > 0) {
+        mutate(count);
+      }
+    }, [mutate, unread, count]),
+  );
+}
+
+function OpenThread({request, loadError, navigation}) {
+  const {id, memberId, memberName, context} = request;
+  const reply = useReply(id);
+  const [error, setError] = useState(null);
+  const sending = useRemoteWrite(api => sendReply(api, id, reply));
+  const closing = useRemoteWrite(api => api.requests.markDone(id));
+  useMarkRead(request);
+
+  // Also true when the reply was stored and only its answer got lost.
+  const hasArrived = request.messages.some(message => message.clientId === reply.clientId);
+  const {clear} = reply;
+  useEffect(() => {
+    if (hasArrived) {
+      clear();
+      setError(null);
+    }
+  }, [hasArrived, clear]);
+
+  const member = {id: memberId, displayName: memberName, goal: context.goal};
+  const edit = reply.edit ?? (context.plan && {base: context.plan, plan: context.plan});
+  const editPlan = () => navigation.navigate('ReplyPlan', {requestId: id, member, opened: edit});
+  const viewMember = () => navigation.navigate('Member', {memberId});
+
+  async function send() {
+    const problem = reply.edit && planProblem(edit.plan, {activate: edit.activate});
+    setError(problem ? {message: problem} : null);
+    if (!problem && (await sending.mutateAsync().catch(setError))) {
+      clear();
+    }
+  }
+
+  async function markDone() {
+    const question = {
+      title: 'Your reply has not been sent',
+      text: 'It stays here as a draft, and the member will not see it.',
+      action: 'Mark done anyway',
+    };
+    if (!reply.clientId || (await confirm(question))) {
+      await closing.mutateAsync();
+      showToast('Marked done');
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    }
+  }
+
+  const composer = (
+    <Composer
+      placeholder={reply.edit ? standardText(reply.edit) : 'Reply'}
+      value={reply.message}
+      mayBeEmpty={Boolean(reply.edit)}
+      busy={sending.isPending}
+      onChange={reply.type}
+      onSend={send}>
+      <ErrorBanner error={error ?? loadError} />
+      <CoachTools
+        request={request}
+        member={member}
+        edit={edit}
+        reply={reply}
+        disabled={sending.isPending || closing.isPending}
+        onEditPlan={editPlan}
+        onDone={markDone}
+      />
+    </Composer>
+  );
+  return (
+    <Conversation
+      asStaff
+      request={request}
+      title={memberName}
+      context={
+        <ContextCard
+          request={request}
+          {...context}
+          hint="Opens the member's page"
+          onPress={viewMember}
+        />
+      }
+      composer={composer}
+      onViewPlan={viewMember}>
+      {reply.edit && (
+        <StagedChange
+          edit={reply.edit}
+          activePlan={context.plan}
+          onEdit={editPlan}
+          onDrop={() => reply.stage(null)}
+        />
+      )}
+    </Conversation>
+  );
+}
+
+export function StaffSide({requestId, navigation}) {
+  const thread = useRemote(['request', requestId], api => api.requests.get(requestId), {
+    refetchInterval: useIsFocused() && POLL_MS,
+  });
+  return thread.data ? (
+    <OpenThread request={thread.data} loadError={thread.error} navigation={navigation} />
+  ) : (
+    <Screen title="Request">
+      <Remote query={thread} />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  staged: {marginLeft: 38, borderStyle: 'dashed', borderColor: colors.action},
+}));

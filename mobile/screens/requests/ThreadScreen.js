@@ -1,0 +1,33 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {isStaff} from '../../../rules/vocabulary.js';
+import {EmptyState, Screen} from '../../components';
+import {useAccount, useAccountState} from '../../src/store/AccountContext';
+import {selectThreads} from '../../src/store/threads';
+import {MemberSide} from './MemberSide';
+import {StaffSide} from './StaffSide';
+
+/** `requestId` is the `clientId` of one's own request, or the `id` of one in the staff's inbox. */
+export function ThreadScreen({navigation, route}) {
+  const {requestId} = route.params;
+  const {sync} = useAccount();
+  const own = useAccountState(selectThreads).find(thread => thread.clientId === requestId);
+  const mayAnswer = useAccountState(state => isStaff(state.me.role));
+  useFocusEffect(sync.watchClosely);
+
+  if (own) {
+    return <MemberSide key={requestId} request={own} navigation={navigation} />;
+  }
+  if (mayAnswer) {
+    return <StaffSide key={requestId} requestId={requestId} navigation={navigation} />;
+  }
+  return (
+    <Screen title="Request">
+      <EmptyState
+        icon="message-off-outline"
+        title="This request is no longer here"
+        text="You can write a new one at any time."
+        action={{title: 'New request', onPress: () => navigation.replace('NewRequest')}}
+      />
+    </Screen>
+  );
+}

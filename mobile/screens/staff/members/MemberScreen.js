@@ -1,0 +1,141 @@
+import {useState} from 'react';
+import {GOAL_NAMES, RECORD_NAMES} from '../../../../rules/vocabulary.js';
+import {
+  Avatar,
+  Button,
+  Card,
+  Fill,
+  IconButton,
+  List,
+  ListRow,
+  Remote,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../../components';
+import {useCatalogue} from '../../../src/hooks/useCatalogue';
+import {useRemote} from '../../../src/hooks/useRemote';
+import {useAccountState} from '../../../src/store/AccountContext';
+import {dayText} from '../../../src/text/dates';
+import {exerciseName} from '../../../src/text/plans';
+import {dotted, recordText} from '../../../src/text/training';
+import {LimitsCard} from '../../plans/LimitsCard';
+import {PlanList} from '../../plans/PlanList';
+import {pickTemplate} from '../../plans/pickTemplate';
+import {RecentWorkouts} from './RecentWorkouts';
+
+const FIRST_SHOWN = 4;
+
+/** A section that starts with its first few `items`. */
+function Shortened({title, items, empty, children}) {
+  const [showsAll, setShowsAll] = useState(false);
+  const toggle = {
+    title: showsAll ? 'Show fewer' : `Show all ${items.length}`,
+    label: `${showsAll ? 'Show fewer' : 'Show all'} ${title.toLowerCase()}`,
+    onPress: () => setShowsAll(!showsAll),
+  };
+  return (
+    <Section title={title} action={items.length > FIRST_SHOWN && toggle}>
+      {items.length === 0 ? (
+        <Text tone="secondary">{empty}</Text>
+      ) : (
+        children(showsAll ? items : items.slice(0, FIRST_SHOWN))
+      )}
+    </Section>
+  );
+}
+
+function Records({records}) {
+  const {exercises, units} = useCatalogue();
+  const headlines = records
+    .filter(({kind}) => kind === 'max_weight' || kind === 'max_reps')
+    .sort((a, b) => Date.parse(b.achievedAt) - Date.parse(a.achievedAt));
+  const row = ({exerciseId, kind, value, achievedAt}) => (
+    <ListRow
+      key={`${exerciseId} ${kind}`}
+      title={exerciseName(exercises, exerciseId)}
+      detail={dotted(dayText(achievedAt), RECORD_NAMES[kind])}
+      right={
+        <Text variant="row" tone="link">
+          {recordText(kind, value, units)}
+        </Text>
+      }
+    />
+  );
+  return (
+    <Shortened title="Records" items={headlines} empty="Records come with the first workout.">
+      {shown => <List>{shown.map(row)}</List>}
+    </Shortened>
+  );
+}
+
+export function MemberScreen({navigation, route}) {
+  const {memberId} = route.params;
+  const isAdmin = useAccountState(state => state.me.role === 'admin');
+  const maySelfBuild = useAccountState(state => state.gym?.selfBuildEnabled);
+  const page = useRemote(['member', memberId], api => api.members.get(memberId));
+
+  function openPlan(plan) {
+    const {member, plans} = page.data;
+    const activeName = plans.find(each => each.status === 'active')?.name;
+    navigation.navigate('PlanEditor', {plan, member, activeName});
+  }
+
+  const account = isAdmin && (
+    <IconButton
+      icon="account-cog-outline"
+      label="Account"
+      onPress={() => navigation.navigate('Account', {userId: memberId})}
+    />
+  );
+  const assign = page.data && (
+    <Button
+      title="Assign a plan"
+      onPress={() => pickTemplate({member: page.data.member, onPick: openPlan})}
+    />
+  );
+  return (
+    <Screen title="Member" right={account} footer={assign}>
+      <Remote query={page}>
+        {({member, limits, plans, sessions, records}) => (
+          <>
+            <Card>
+              <Row gap={14}>
+                <Avatar name={member.displayName} size={52} />
+                <Fill>
+                  <Text variant="title">{member.displayName}</Text>
+                  <Text variant="detail">{`Goal: ${GOAL_NAMES[member.goal] ?? 'not set'}`}</Text>
+                </Fill>
+              </Row>
+            </Card>
+            <Section title="Plans">
+              <PlanList
+                memberId={memberId}
+                plans={plans}
+                onOpen={openPlan}
+                empty={<Text tone="secondary">No plan yet. Assign one from a template.</Text>}
+              />
+            </Section>
+            <Shortened title="Recent workouts" items={sessions} empty="No workouts logged yet.">
+              {shown => <RecentWorkouts sessions={shown} />}
+            </Shortened>
+            <Records records={records} />
+            <Section
+              title="Self-build limits"
+              action={{
+                title: 'Edit',
+                label: 'Edit limits',
+                onPress: () => navigation.navigate('Limits', {member, limits}),
+              }}>
+              <LimitsCard limits={limits} />
+              {!maySelfBuild && (
+                <Text variant="detail">They apply once your gym switches self-build on.</Text>
+              )}
+            </Section>
+          </>
+        )}
+      </Remote>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import {sessionTotals} from '../../../../rules/history.js';
+import {againstTargets} from '../../../../rules/targets.js';
+import {List, ListRow, Pill, Text, showSheet} from '../../../components';
+import {useCatalogue} from '../../../src/hooks/useCatalogue';
+import {dayText} from '../../../src/text/dates';
+import {exerciseName} from '../../../src/text/plans';
+import {dotted, sessionTitle, setsText, targetText} from '../../../src/text/training';
+
+const OUTCOMES = {
+  met: {tone: 'success', text: 'On target'},
+  short: {tone: 'warning', text: 'Under'},
+  skipped: {tone: 'warning', text: 'Skipped'},
+  swapped: {tone: 'link', text: 'Swapped'},
+  extra: {tone: 'secondary', text: 'Extra'},
+};
+
+function Comparison({groups, note}) {
+  const {exercises, units} = useCatalogue();
+  const aimOf = ({outcome, target}) =>
+    outcome === 'swapped'
+      ? `Instead of ${exerciseName(exercises, target.exerciseId)}`
+      : `Target ${targetText(target, units)}`;
+  return (
+    <>
+      {note ? <Text tone="secondary">{`“${note}”`}</Text> : null}
+      <List bare>
+        {groups.map(group => (
+          <ListRow
+            key={group.key}
+            title={exerciseName(exercises, group.exerciseId)}
+            detail={setsText(group.sets, units)}
+            right={<Pill {...OUTCOMES[group.outcome]} />}>
+            {group.target && (
+              <Text variant="detail" tone="muted">
+                {aimOf(group)}
+              </Text>
+            )}
+          </ListRow>
+        ))}
+      </List>
+    </>
+  );
+}
+
+export function RecentWorkouts({sessions}) {
+  const {exercises} = useCatalogue();
+
+  function row(session) {
+    const groups = againstTargets(session, exercises);
+    const met = groups.filter(group => group.outcome === 'met').length;
+    const planned = session.targets?.length ?? 0;
+    const day = dayText(session.startedAt);
+    const score = (
+      <Pill tone={met >= planned ? 'success' : 'warning'} text={`${met}/${planned} on target`} />
+    );
+    return (
+      <ListRow
+        key={session.id}
+        title={sessionTitle(session)}
+        detail={dotted(day, `${sessionTotals(session, exercises).minutes} min`)}
+        right={planned > 0 ? score : undefined}
+        onPress={() =>
+          showSheet({
+            title: dotted(sessionTitle(session), day),
+            content: <Comparison groups={groups} note={session.note} />,
+          })
+        }
+      />
+    );
+  }
+  return <List>{sessions.map(row)}</List>;
+}

@@ -1,0 +1,10 @@
+import {useAccountState} from '../store/AccountContext';
+import {selectExercises, selectMachines, selectUnits} from '../store/selectors';
+
+/** What it takes to put a plan into words, or to find an alternative. */
+export const useCatalogue = () => ({
+  exercises: useAccountState(selectExercises),
+  machines: useAccountState(selectMachines),
+  faults: useAccountState(state => state.faults),
+  units: useAccountState(selectUnits),
+});

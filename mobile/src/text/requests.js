@@ -1,0 +1,25 @@
+// How requests are put into words.
+import {DAY_MS} from '../../../rules/weeks.js';
+import {exerciseName} from './plans';
+import {counted} from './training';
+
+const MINUTE_MS = 60 * 1000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+export function requestSubject({exerciseId, planId}, exercises) {
+  if (exerciseId) {
+    return exerciseName(exercises, exerciseId);
+  }
+  return planId ? 'Plan change' : 'Plan request';
+}
+
+/** "8 min", "5 h" or "2 days" */
+export function waitText(waitedMs) {
+  if (waitedMs >= DAY_MS) {
+    return counted(Math.floor(waitedMs / DAY_MS), 'day');
+  }
+  if (waitedMs >= HOUR_MS) {
+    return `${Math.floor(waitedMs / HOUR_MS)} h`;
+  }
+  return waitedMs >= MINUTE_MS ? `${Math.floor(waitedMs / MINUTE_MS)} min` : 'Just now';
+}
