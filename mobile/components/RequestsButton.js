@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useAccountState} from '../src/store/AccountContext';
-import {selectUnreadCount} from '../src/store/selectors';
+import {selectUnreadCount} from '../src/store/threads';
 import {IconButton} from './IconButton';
 
 /** For the right of a tab's top bar. */

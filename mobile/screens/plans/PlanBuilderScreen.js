@@ -51,7 +51,7 @@ export function PlanBuilderScreen({navigation}) {
       <Section title="Plans you built">
         <PlanList
           memberId={me.id}
-          plans={plans.filter(plan => plan.source === 'self' || plan.status === 'draft')}
+          plans={plans.filter(plan => plan.authorId === me.id)}
           onOpen={open}
           empty={
             <Text tone="secondary">None yet. A plan stays a draft until you activate it.</Text>

@@ -21,13 +21,14 @@ export function PlanList({memberId, plans, onOpen, empty}) {
 
   function row(plan) {
     const isUnsaved = among(unsaved, plan);
+    const status = among(plans, plan) ? plan.status : 'draft';
     const isReused = plan.status === 'archived' && !isUnsaved;
     return (
       <ListRow
         key={plan.id}
         title={plan.name}
         detail={dotted(planSummary(plan), plan.source === 'self' && 'self-built')}
-        right={<Pill tone={TONES[plan.status]} text={PLAN_STATUS_NAMES[plan.status]} />}
+        right={<Pill tone={TONES[status]} text={PLAN_STATUS_NAMES[status]} />}
         onPress={() => onOpen(isReused ? newPlan(plan, memberId, newId) : plan)}>
         {isUnsaved && (
           <Text variant="pill" tone="warning">

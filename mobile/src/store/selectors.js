@@ -37,7 +37,11 @@ export const selectNotes = createSelector(
     ),
 );
 
-export const selectQueuedSessions = queuedOf('session', 'sessionDeletion');
+const selectQueuedSessions = queuedOf('session', 'sessionDeletion');
+
+/** The outbox item that a session is waiting behind, if any. */
+export const selectQueuedSession = (state, clientId) =>
+  selectQueuedSessions(state).find(item => item.payload.clientId === clientId);
 
 /** The latest copy that the phone has of each session, by clientId; null for a deleted one. */
 export const selectKnownSessions = createSelector(
@@ -76,9 +80,6 @@ export const selectRecords = createSelector(
   [selectHistory, selectExercises, selectEarlierRecords],
   recordsOf,
 );
-
-export const selectUnreadCount = state =>
-  state.changeRequests.filter(request => request.unread > 0).length;
 
 /** The writes that the member would miss if they were lost. */
 export const selectUnsent = createListSelector([state => state.outbox], outbox =>

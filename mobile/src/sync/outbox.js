@@ -55,6 +55,12 @@ export function createOutbox({store, disk, onReady}) {
     },
 
     discard(id) {
+      const item = items().find(each => each.id === id);
+      if (WRITES[item?.kind]?.opensLane) {
+        inLane(item.lane)
+          .slice(1)
+          .forEach(follower => remove(follower.id));
+      }
       remove(id);
       onReady();
     },

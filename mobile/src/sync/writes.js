@@ -3,6 +3,7 @@
 //   send     makes the call; it is safe to repeat
 //   keep     puts the server's answer in the cache
 //   excuses  refusals that need nobody's attention
+//   opensLane  the writes behind it can't be sent without it, so they are discarded with it
 import {Unreachable} from '../api/errors';
 
 export const sessionLane = clientId => `session/${clientId}`;
@@ -39,6 +40,7 @@ export const WRITES = {
     lane: ({clientId}) => `request/${clientId}`,
     send: (request, api) => api.requests.create(request),
     keep: keepRequest,
+    opensLane: true,
   },
   message: {
     lane: ({requestClientId}) => `request/${requestClientId}`,
