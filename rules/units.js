@@ -22,18 +22,22 @@ export function inUnits(kg, units) {
 
 export const formatWeight = (kg, units) => `${inUnits(kg, units)} ${units}`;
 
-/** One weight step of an exercise, in the member's unit. */
-export const weightStep = (exercise, units) =>
-  exercise.weightStepKg ? inUnits(exercise.weightStepKg, units) : DEFAULT_STEP[units];
+/** One weight step of an exercise, in the member's unit. In pounds it is a whole 2.5. */
+export function weightStep({weightStepKg}, units) {
+  if (!weightStepKg) {
+    return DEFAULT_STEP[units];
+  }
+  const step = inUnits(weightStepKg, units);
+  return units === 'kg' ? step : Math.max(1, Math.round(step / 2.5)) * 2.5;
+}
 
 /** One step up (1) or down (-1). Up and down again returns the very same weight. */
 export function stepWeight(kg, direction, exercise, units) {
   const shown = inUnits(kg, units);
-  const stepKg = exercise.weightStepKg ?? toKg(DEFAULT_STEP[units], units);
-  // Round pounds step in pounds, or rounding to grams would add up over many steps.
-  const stepped =
-    !exercise.weightStepKg && isExactly(shown, units, kg)
-      ? toKg(shown + direction * DEFAULT_STEP[units], units)
-      : toKg(kg + direction * stepKg, 'kg');
+  const step = direction * weightStep(exercise, units);
+  // A round number steps in its own unit, or rounding to grams would add up over many steps.
+  const stepped = isExactly(shown, units, kg)
+    ? toKg(shown + step, units)
+    : toKg(kg + toKg(step, units), 'kg');
   return Math.min(MAX_WEIGHT_KG, Math.max(0, stepped));
 }

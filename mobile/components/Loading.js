@@ -5,7 +5,7 @@ import {RADIUS, useColors} from '../src/theme';
 const HEIGHTS = [96, 72, 72, 72];
 
 /** For a screen that has nothing to show yet. */
-export function Loading() {
+export function Loading({heights = HEIGHTS}) {
   const colors = useColors();
   return (
     <View accessible role="progressbar" aria-label="Loading">
@@ -14,7 +14,7 @@ export function Loading() {
         backgroundColor={colors.line}
         highlightColor={colors.card}>
         <SkeletonPlaceholder.Item>
-          {HEIGHTS.map((height, index) => (
+          {heights.map((height, index) => (
             <SkeletonPlaceholder.Item key={index} height={height} marginBottom={12} />
           ))}
         </SkeletonPlaceholder.Item>

@@ -8,6 +8,7 @@ export {CardList, PagedList} from './CardList';
 export {Chips} from './Chips';
 export {EmptyState} from './EmptyState';
 export {pickExercise} from './ExercisePicker';
+export {FaultPill} from './FaultPill';
 export {ErrorText, Field, Input, SearchField} from './Field';
 export {Glyph} from './Glyph';
 export {IconButton} from './IconButton';

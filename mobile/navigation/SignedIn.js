@@ -1,6 +1,7 @@
 import {useNavigationContainerRef} from '@react-navigation/native';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
+import {looksAbandoned} from '../../rules/workout/finish.js';
 import {SheetHost} from '../components/SheetHost';
 import {closeSheet} from '../components/sheet';
 import {hideToast} from '../components/toast';
@@ -17,9 +18,16 @@ import {useNotices} from './useNotices';
 
 const SCREENS = {Tabs, ...ALL_SCREENS};
 
+/** An app that was killed mid-workout opens on that workout. */
+const whereToResume = ({workout}) =>
+  workout && !looksAbandoned(workout, Date.now())
+    ? {routes: [{name: 'Tabs'}, {name: 'Workout'}]}
+    : undefined;
+
 export function SignedIn({account}) {
   const navigation = useNavigationContainerRef();
   const [queries] = useState(createQueryClient);
+  const [initialState] = useState(() => whereToResume(account.store.getState()));
   useSyncWhileOpen(account.sync);
   useNotices(account, navigation);
   useEffect(() => watchRest(account.store), [account]);
@@ -38,7 +46,7 @@ export function SignedIn({account}) {
     <AccountContext value={account}>
       <QueryClientProvider client={queries}>
         <LockGate>
-          <Navigation ref={navigation}>
+          <Navigation ref={navigation} initialState={initialState}>
             <ScreenStack screens={SCREENS} first="Tabs" />
             <SheetHost />
           </Navigation>

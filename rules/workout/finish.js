@@ -1,3 +1,4 @@
+import {achievementsOf} from '../records.js';
 import {isDone} from './blocks.js';
 
 const MINUTE = 60 * 1000;
@@ -8,7 +9,17 @@ export const loggedSets = workout =>
   workout.blocks.flatMap(({exerciseId, planItemId, substitutedFrom, sets}) =>
     sets
       .filter(isDone)
-      .map((set, setIndex) => ({...set, exerciseId, planItemId, substitutedFrom, setIndex})),
+      .map(({id, reps, weightKg, loggedAt, warmup}, setIndex) => ({
+        id,
+        exerciseId,
+        planItemId,
+        setIndex,
+        reps,
+        weightKg,
+        loggedAt,
+        warmup,
+        substitutedFrom,
+      })),
   );
 
 const lastActivity = workout =>
@@ -33,4 +44,12 @@ export function finishWorkout(workout, now) {
   return sets.length > 0
     ? {clientId, revision, planDayId, label, note, startedAt, finishedAt, targets, sets}
     : null;
+}
+
+/** The records that a running workout has beaten so far, by the id of the set that holds them. */
+export function recordsBySet(workout, exercises, recordsBefore) {
+  const session = {clientId: workout.clientId, sets: loggedSets(workout)};
+  // A set often beats several kinds at once. The first kind is the one that lifters care most for.
+  const {beaten} = achievementsOf(session, exercises, recordsBefore);
+  return new Map(beaten.reverse().map(record => [record.setLogId, record]));
 }

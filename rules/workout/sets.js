@@ -1,6 +1,7 @@
 // Changes to the sets of a workout.
 import {harderWeight} from '../prefill.js';
 import {startRest} from '../restTimer.js';
+import {looksMistyped} from '../setValues.js';
 import {blockOfSet, isDone, nextOpenBlock, openSets, withBlock, withSet} from './blocks.js';
 import {newSet} from './start.js';
 
@@ -18,14 +19,19 @@ function afterSet(workout, block, set) {
 }
 
 export function tickSet(workout, setId, now) {
-  const set = blockOfSet(workout, setId).sets.find(each => each.id === setId);
+  const {id, sets, tickedKg} = blockOfSet(workout, setId);
+  const set = sets.find(each => each.id === setId);
   if (isDone(set)) {
     return workout;
   }
+  const ticked = withBlock(
+    withSet(workout, setId, {loggedAt: workout.finishedAt ?? new Date(now).toISOString()}),
+    id,
+    () => ({tickedKg: Math.max(tickedKg, set.weightKg)}),
+  );
   if (workout.finishedAt) {
-    return withSet(workout, setId, {loggedAt: workout.finishedAt});
+    return ticked;
   }
-  const ticked = withSet(workout, setId, {loggedAt: new Date(now).toISOString()});
   const block = blockOfSet(ticked, setId);
   const {focusId, rests} = afterSet(ticked, block, set);
   return {...ticked, focusId, rest: rests ? startRest(block.restSec, now) : null};
@@ -37,35 +43,48 @@ export const untickSet = (workout, setId) => ({
   rest: null,
 });
 
-/** A new weight carries on to the block's remaining sets that had the same one. */
-export const changeWeight = (workout, setId, weightKg) =>
+/** Changes a set, and with it the open sets of its kind after it that `follow` it. */
+const carryForward = (workout, setId, changes, follows) =>
   withBlock(workout, blockOfSet(workout, setId).id, ({sets}) => {
     const position = sets.findIndex(set => set.id === setId);
     const changed = sets[position];
-    const follows = (set, index) =>
-      index > position &&
-      !isDone(set) &&
-      set.warmup === changed.warmup &&
-      set.weightKg === changed.weightKg;
+    const isTakenAlong = (set, index) =>
+      index > position && !isDone(set) && set.warmup === changed.warmup && follows(set, changed);
     return {
       sets: sets.map((set, index) =>
-        set === changed || follows(set, index) ? {...set, weightKg} : set,
+        set === changed || isTakenAlong(set, index) ? {...set, ...changes} : set,
       ),
     };
   });
 
-/** New reps also fill the block's remaining sets that have none yet. */
+/**
+ * A new weight carries on to the remaining sets that had the same one from the start. Stepping
+ * past the next weight of a pyramid therefore does not take that set along.
+ */
+export const changeWeight = (workout, setId, weightKg) =>
+  carryForward(
+    workout,
+    setId,
+    {weightKg},
+    (set, changed) =>
+      set.prefilled.weightKg === changed.prefilled.weightKg && set.weightKg === changed.weightKg,
+  );
+
+/** New reps also go to the remaining sets that began with none, as long as they are in step. */
 export const changeReps = (workout, setId, reps) =>
-  withBlock(workout, blockOfSet(workout, setId).id, ({sets}) => ({
-    sets: sets.map(set => (set.id === setId || set.reps === null ? {...set, reps} : set)),
-  }));
+  carryForward(
+    workout,
+    setId,
+    {reps},
+    (set, changed) => set.prefilled.reps === null && set.reps === changed.reps,
+  );
 
 export const markWarmup = (workout, setId, warmup) => withSet(workout, setId, {warmup});
 
 export const addSet = (workout, blockId, newId) =>
   withBlock(workout, blockId, ({sets}) => {
-    const {weightKg = null, reps = null} = sets[sets.length - 1] ?? {};
-    return {skipped: false, sets: [...sets, newSet({weightKg, reps, warmup: false}, newId)]};
+    const last = sets[sets.length - 1] ?? {weightKg: null, reps: null};
+    return {skipped: false, sets: [...sets, newSet({...last, warmup: false}, newId)]};
   });
 
 /** A warm-up goes before the work sets, with its weight left for the member to choose. */
@@ -105,6 +124,10 @@ export const takeSuggestion = (workout, blockId, exercise, units) =>
     ),
   }));
 
-/** The member has said that this weight is meant, and is not asked about it again. */
-export const confirmWeight = (workout, setId, confirmedKg) =>
-  withBlock(workout, blockOfSet(workout, setId).id, () => ({confirmedKg}));
+/** Whether to ask if a weight is meant. Once ticked, it and those near it are not asked again. */
+export function needsConfirming(block, weightKg, records) {
+  const best = records.find(
+    record => record.exerciseId === block.exerciseId && record.kind === 'max_weight',
+  );
+  return Boolean(best) && looksMistyped(weightKg, Math.max(best.value, block.tickedKg));
+}

@@ -3,7 +3,12 @@ import {groupSets} from '../history.js';
 import {prefillItem} from '../prefill.js';
 import {DEFAULT_REST_SEC} from '../restTimer.js';
 
-export const newSet = (values, newId) => ({...values, id: newId(), loggedAt: null});
+export const newSet = (values, newId) => ({
+  prefilled: {weightKg: values.weightKg, reps: values.reps},
+  ...values,
+  id: newId(),
+  loggedAt: null,
+});
 
 export const newBlock = (exerciseId, {sets, last = [], readyForMore = false}, newId) => ({
   id: newId(),
@@ -15,7 +20,7 @@ export const newBlock = (exerciseId, {sets, last = [], readyForMore = false}, ne
   restSec: DEFAULT_REST_SEC,
   supersetId: null,
   skipped: false,
-  confirmedKg: 0,
+  tickedKg: 0,
   last,
   readyForMore,
   sets: sets.map(values => newSet(values, newId)),
@@ -74,11 +79,9 @@ export function reopenSession(session, {newId}) {
       planItemId,
       substitutedFrom,
       target,
-      sets: sets.map(({id, weightKg, reps, warmup, loggedAt}) => ({
-        id,
-        weightKg,
-        reps,
-        warmup,
+      tickedKg: Math.max(...sets.map(set => set.weightKg)),
+      sets: sets.map(({id, loggedAt, weightKg, reps, warmup}) => ({
+        ...newSet({weightKg, reps, warmup}, () => id),
         loggedAt,
       })),
     }),

@@ -42,6 +42,7 @@ export function createTraining({store, disk, outbox, clock}) {
         keep(slot, rule(workout, contextNow()));
       }
     },
+    current: () => store.getState()[slot],
     discard: () => keep(slot, null),
     /** Queues the workout and returns its session; null if there is nothing to save. */
     finish() {

@@ -9,3 +9,5 @@ export const dayText = time =>
   format(time, isThisYear(time) ? 'EEE d MMM' : 'd MMM yyyy');
 
 export const timeText = time => format(time, 'HH:mm');
+
+export const axisDateText = (time, spansYears) => format(time, spansYears ? 'MMM yyyy' : 'd MMM');

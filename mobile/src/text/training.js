@@ -65,3 +65,8 @@ export const recordText = (kind, value, units) =>
   kind === 'max_reps' ? counted(value, 'rep') : formatWeight(value, units);
 
 export const sessionTitle = session => session.label || 'Workout';
+
+/** "Day B" of "Day B · Upper" */
+export const shortTitle = session => sessionTitle(session).split(' · ')[0];
+
+export const capitalised = text => text[0].toUpperCase() + text.slice(1);

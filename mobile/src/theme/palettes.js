@@ -25,6 +25,7 @@ export const LIGHT = {
   otherMessage: '#e0e0e0',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   avatars: ['#4f46e5', '#be123c', '#047857', '#0064d2', '#9a4708', '#7e22ce'],
+  shades: ['#dedede', '#d5bdfa', '#a16bf5', '#6200ee'],
   onAvatar: '#ffffff',
 };
 
@@ -53,4 +54,5 @@ export const DARK = {
   ownMessage: '#3a1f6e',
   otherMessage: '#2c2c2e',
   backdrop: 'rgba(0, 0, 0, 0.65)',
+  shades: ['#444447', '#56446e', '#8763b4', '#bb86fc'],
 };

@@ -1,0 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {groupSets, newestFirst} from '../../../../rules/history.js';
+import {achievementsOf, recordsOf} from '../../../../rules/records.js';
+import {RECORD_NAMES} from '../../../../rules/vocabulary.js';
+import {Card, Glyph, List, ListRow, Pill, Section, Text} from '../../../components';
+import {useAccountState} from '../../../src/store/AccountContext';
+import {
+  selectEarlierRecords,
+  selectExercises,
+  selectHistory,
+  selectQueuedSession,
+  selectUnits,
+} from '../../../src/store/selectors';
+import {dotted, recordText, setsText} from '../../../src/text/training';
+import {SessionFigures} from './SessionFigures';
+import {SessionSendState, useEditSession} from './SessionSendState';
+
+const NO_ACHIEVEMENTS = {beaten: [], firstTimeIds: []};
+
+/** The session against the workouts before it. */
+function useComparison(session) {
+  const history = useAccountState(selectHistory);
+  const exercises = useAccountState(selectExercises);
+  const earlierRecords = useAccountState(selectEarlierRecords);
+  // The phone does not know what the records were at a time before its cached logs.
+  const isCovered = useAccountState(state => session.startedAt >= state.earlier.before);
+  return useMemo(() => {
+    const older = history.filter(
+      each => each.clientId !== session.clientId && newestFirst(each, session) > 0,
+    );
+    return {
+      previous: session.planDayId
+        ? older.find(each => each.planDayId === session.planDayId)
+        : undefined,
+      ...(isCovered
+        ? achievementsOf(session, exercises, recordsOf(older, exercises, earlierRecords))
+        : NO_ACHIEVEMENTS),
+    };
+  }, [session, history, exercises, earlierRecords, isCovered]);
+}
+
+/** A finished workout: right after it, and later in the history. */
+export function SessionReport({session, title, subtitle}) {
+  const navigation = useNavigation();
+  const edit = useEditSession();
+  const exercises = useAccountState(selectExercises);
+  const units = useAccountState(selectUnits);
+  const queued = useAccountState(state => selectQueuedSession(state, session.clientId));
+  const {previous, beaten, firstTimeIds} = useComparison(session);
+  const nameOf = id => exercises.get(id).name;
+
+  return (
+    <>
+      <Card>
+        <Text variant="hero">{title}</Text>
+        <Text variant="detail">{subtitle}</Text>
+        {session.note ? <Text>{session.note}</Text> : null}
+        <SessionSendState session={session} item={queued} />
+      </Card>
+      <SessionFigures session={session} previous={previous} />
+      {beaten.length > 0 && (
+        <Section title="New records">
+          <List>
+            {beaten.map(({exerciseId, kind, value, previous: was}) => (
+              <ListRow
+                key={`${exerciseId} ${kind}`}
+                title={dotted(nameOf(exerciseId), RECORD_NAMES[kind])}
+                detail={`${recordText(kind, value, units)}, was ${recordText(kind, was, units)}`}
+                right={<Glyph name="trophy-outline" size={26} tone="warning" />}
+              />
+            ))}
+          </List>
+        </Section>
+      )}
+      <Section
+        title="Exercises"
+        action={{title: 'Edit', label: 'Edit workout', onPress: () => edit(session)}}>
+        <List>
+          {groupSets(session).map(({key, exerciseId, substitutedFrom, sets}) => (
+            <ListRow
+              key={key}
+              title={nameOf(exerciseId)}
+              detail={dotted(
+                setsText(sets, units),
+                substitutedFrom && `instead of ${nameOf(substitutedFrom)}`,
+              )}
+              right={firstTimeIds.includes(exerciseId) ? <Pill text="First time" /> : undefined}
+              onPress={() => navigation.navigate('ExerciseProgress', {exerciseId})}
+            />
+          ))}
+        </List>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {groupSets} from '../../../../rules/history.js';
+import {Banner, Button, Column, SendState, Text} from '../../../components';
+import {useAccount, useAccountState} from '../../../src/store/AccountContext';
+import {selectExercises, selectUnits} from '../../../src/store/selectors';
+import {setsText} from '../../../src/text/training';
+
+/** Returns `edit(session)`. */
+export function useEditSession() {
+  const navigation = useNavigation();
+  const {training} = useAccount();
+  return session => {
+    training.reopen(session);
+    navigation.navigate('Correction');
+  };
+}
+
+function Conflict({item, session}) {
+  const {training} = useAccount();
+  const exercises = useAccountState(selectExercises);
+  const units = useAccountState(selectUnits);
+  const linesOf = copy => [
+    ...groupSets(copy).map(
+      ({exerciseId, sets}) => `${exercises.get(exerciseId).name}: ${setsText(sets, units)}`,
+    ),
+    ...(copy.note ? [copy.note] : []),
+  ];
+  const [mine, theirs] = [session, item.failure.current].map(linesOf);
+  const onlyIn = (lines, others) =>
+    lines.filter(line => !others.includes(line)).join('\n') || 'Nothing that the other lacks';
+
+  const side = (title, text, keepMine) => (
+    <Column gap={4}>
+      <Text variant="detail">{text}</Text>
+      <Button
+        kind="outline"
+        title={title}
+        onPress={() => training.settleConflict(item, keepMine)}
+      />
+    </Column>
+  );
+  return (
+    <Banner
+      tone="warning"
+      icon="source-branch"
+      text="This workout was also corrected on another phone. Which one is right?">
+      {side("Keep this phone's", onlyIn(mine, theirs), true)}
+      {side("Keep the other phone's", onlyIn(theirs, mine), false)}
+    </Banner>
+  );
+}
+
+/** A queued workout's state, with the choice between two corrections when they clash. */
+export function SessionSendState({session, item}) {
+  const edit = useEditSession();
+  return item?.failure?.current ? (
+    <Conflict item={item} session={session} />
+  ) : (
+    <SendState item={item} onEdit={() => edit(session)} />
+  );
+}

@@ -1,0 +1,51 @@
+import {EmptyState, List, RequestsButton, Screen, Section} from '../../../components';
+import {useAccountState} from '../../../src/store/AccountContext';
+import {selectHistory, selectPerformances} from '../../../src/store/selectors';
+import {SessionRow} from '../history/SessionRow';
+import {MuscleMap} from './MuscleMap';
+import {RecordRow, selectBests} from './RecordRow';
+import {Trophies} from './Trophies';
+
+const PREVIEW_LENGTH = 3;
+
+export function ProgressScreen({navigation}) {
+  const bests = useAccountState(selectBests);
+  const history = useAccountState(selectHistory);
+  const hasTrained = useAccountState(state => selectPerformances(state).length > 0);
+  const hasTrophies = useAccountState(state => state.gym?.trophiesEnabled);
+  const leadingTo = (route, title) => ({title, onPress: () => navigation.navigate(route)});
+
+  return (
+    <Screen title="Progress" right={<RequestsButton />}>
+      {!hasTrained && (
+        <EmptyState
+          icon="chart-line"
+          title="Nothing logged yet"
+          text="Records, charts and history begin with your first workout."
+        />
+      )}
+      {bests.length > 0 && (
+        <Section title="Records" action={leadingTo('Records', 'All records')}>
+          <List>
+            {bests.slice(0, PREVIEW_LENGTH).map(each => (
+              <RecordRow key={each.id} bests={each} />
+            ))}
+          </List>
+        </Section>
+      )}
+      {hasTrained && (
+        <Section title="History" action={leadingTo('History', 'All workouts')}>
+          {history.length > 0 && (
+            <List>
+              {history.slice(0, PREVIEW_LENGTH).map(session => (
+                <SessionRow key={session.clientId} session={session} />
+              ))}
+            </List>
+          )}
+        </Section>
+      )}
+      <MuscleMap />
+      {hasTrophies && <Trophies />}
+    </Screen>
+  );
+}

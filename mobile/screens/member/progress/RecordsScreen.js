@@ -1,0 +1,31 @@
+import {useMemo, useState} from 'react';
+import {createSearch} from '../../../../rules/search.js';
+import {CardList, EmptyState, List, Screen, SearchField} from '../../../components';
+import {useAccountState} from '../../../src/store/AccountContext';
+import {RecordRow, selectBests} from './RecordRow';
+
+export function RecordsScreen() {
+  const bests = useAccountState(selectBests);
+  const search = useMemo(() => createSearch(bests, each => each.name), [bests]);
+  const [query, setQuery] = useState('');
+  return (
+    <Screen title="Records" scroll={false}>
+      <CardList
+        items={search(query)}
+        header={<SearchField label="Search exercises" value={query} onChangeText={setQuery} />}
+        empty={
+          <EmptyState
+            icon="magnify"
+            title="No records found"
+            text="Only exercises that you have logged are here."
+          />
+        }
+        renderItem={each => (
+          <List>
+            <RecordRow bests={each} />
+          </List>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import {useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {LineChart} from 'react-native-gifted-charts';
+import {axisTicks} from '../../../../rules/chartSeries.js';
+import {DAY_MS} from '../../../../rules/weeks.js';
+import {Column, Row, Text} from '../../../components';
+import {axisDateText, dayText} from '../../../src/text/dates';
+import {withThousands} from '../../../src/text/training';
+import {FONT, themedStyles, useColors} from '../../../src/theme';
+
+const HEIGHT = 180;
+const AXIS_WIDTH = 46;
+const INSET = 8;
+const MOST_DOTS = 40;
+
+/** Two or more `{time, value}` points on a true time axis. A touch reads out the nearest. */
+export function TrendChart({points, title, unit}) {
+  const styles = useStyles();
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const [touched, setTouched] = useState(null);
+
+  const [first, last] = [points[0], points[points.length - 1]];
+  const span = last.time - first.time || 1;
+  const plotWidth = width - AXIS_WIDTH - 2 * INSET;
+  const xOf = ({time}) => ((time - first.time) / span) * plotWidth;
+  const shown = points.includes(touched) ? touched : last;
+  const valueText = ({value}) => `${value >= 1000 ? withThousands(value) : value} ${unit}`;
+
+  function touch({nativeEvent}) {
+    const distance = point => Math.abs(xOf(point) + INSET - nativeEvent.locationX);
+    setTouched(points.reduce((a, b) => (distance(b) < distance(a) ? b : a)));
+  }
+
+  const chart = useMemo(() => {
+    const ticks = axisTicks(points.map(point => point.value));
+    const data = points.map((point, index) => ({
+      value: point.value - ticks[0],
+      spacing: (((points[index + 1] ?? point).time - point.time) / span) * plotWidth || 0.01,
+    }));
+    return (
+      <LineChart
+        data={data}
+        width={plotWidth + 2 * INSET}
+        height={HEIGHT}
+        initialSpacing={INSET}
+        endSpacing={0}
+        disableScroll
+        maxValue={ticks[ticks.length - 1] - ticks[0]}
+        noOfSections={ticks.length - 1}
+        yAxisLabelTexts={ticks.map(tick => (tick >= 1000 ? withThousands(tick) : String(tick)))}
+        yAxisLabelWidth={AXIS_WIDTH}
+        yAxisTextStyle={styles.axisText}
+        yAxisThickness={0}
+        xAxisColor={colors.fieldLine}
+        xAxisLabelsHeight={0}
+        rulesType="solid"
+        rulesColor={colors.line}
+        color={colors.link}
+        thickness={2.5}
+        dataPointsColor={colors.link}
+        dataPointsRadius={3}
+        hideDataPoints={points.length > MOST_DOTS}
+      />
+    );
+  }, [points, span, plotWidth, colors, styles]);
+
+  return (
+    <Column>
+      <Row wrap aria-live="polite" style={styles.readout}>
+        <Text variant="figure" tone="link">
+          {valueText(shown)}
+        </Text>
+        <Text variant="detail">{dayText(shown.time)}</Text>
+      </Row>
+      <View
+        accessible
+        role="img"
+        aria-label={`${title}, from ${valueText(first)} (${dayText(first.time)}) to ${valueText(last)} (${dayText(last.time)})`}
+        style={styles.plot}
+        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
+        {width > 0 && chart}
+        {width > 0 && <View style={[styles.cursor, {left: AXIS_WIDTH + INSET + xOf(shown)}]} />}
+        <View
+          style={styles.touchArea}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={touch}
+          onResponderMove={touch}
+        />
+      </View>
+      <Row aria-hidden style={styles.dates}>
+        {[0, 0.5, 1].map(share => (
+          <Text key={share} style={styles.axisText}>
+            {axisDateText(first.time + share * span, span > 300 * DAY_MS)}
+          </Text>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  readout: {alignItems: 'baseline'},
+  plot: {height: HEIGHT + 20, overflow: 'hidden'},
+  cursor: {position: 'absolute', top: 10, height: HEIGHT, width: 1, backgroundColor: colors.muted},
+  touchArea: {position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, right: 0},
+  dates: {marginTop: -12, paddingLeft: AXIS_WIDTH, justifyContent: 'space-between'},
+  axisText: {fontFamily: FONT.regular, fontSize: 11, color: colors.muted},
+}));

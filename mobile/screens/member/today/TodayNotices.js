@@ -1,0 +1,111 @@
+import {useNavigation} from '@react-navigation/native';
+import {setCounts} from '../../../../rules/workout/blocks.js';
+import {looksAbandoned} from '../../../../rules/workout/finish.js';
+import {Banner, Button, List, ListRow, Row} from '../../../components';
+import {useDraft} from '../../../src/hooks/useDraft';
+import {useAccount, useAccountState} from '../../../src/store/AccountContext';
+import {selectActivePlan, selectUnsent} from '../../../src/store/selectors';
+import {dayText} from '../../../src/text/dates';
+import {counted, sessionTitle} from '../../../src/text/training';
+import {PlanChangeCard} from '../../plans/PlanChangeCard';
+import {discardWorkout} from '../workout/logging';
+
+function LeftWorkout() {
+  const navigation = useNavigation();
+  const editor = useAccount().training.workout;
+  const workout = useAccountState(state =>
+    state.workout && looksAbandoned(state.workout, Date.now()) ? state.workout : null,
+  );
+  if (!workout) {
+    return null;
+  }
+  const {done} = setCounts(workout);
+
+  function finish() {
+    const session = editor.finish();
+    return session && navigation.navigate('Summary', {session});
+  }
+
+  return (
+    <Banner
+      tone="warning"
+      icon="timer-sand"
+      text={`${sessionTitle(workout)} (${dayText(workout.startedAt)}) was never finished. It has ${counted(done, 'logged set')}.`}>
+      <Row gap={20}>
+        {done > 0 && <Button kind="link" title="Finish it" onPress={finish} />}
+        <Button kind="link" title="Discard it" onPress={() => discardWorkout(editor)} />
+      </Row>
+    </Banner>
+  );
+}
+
+function Unsent() {
+  const navigation = useNavigation();
+  const unsent = useAccountState(selectUnsent);
+  const online = useAccountState(state => state.online);
+  const refused = unsent.filter(item => item.failure).length;
+  if (unsent.length === 0) {
+    return (
+      !online && (
+        <Banner tone="secondary" icon="cloud-off-outline" text="Offline. You can train as usual." />
+      )
+    );
+  }
+  return (
+    <List>
+      <ListRow
+        icon={refused > 0 ? 'alert-circle-outline' : 'cloud-off-outline'}
+        tone={refused > 0 ? 'danger' : 'warning'}
+        title={refused > 0 ? 'Not sent' : 'Waiting to send'}
+        detail={
+          refused > 0
+            ? `${counted(refused, 'item')} for you to look at`
+            : `${counted(unsent.length, 'item')}, safe on this phone`
+        }
+        onPress={() => navigation.navigate('Unsent')}
+      />
+    </List>
+  );
+}
+
+function PlanNews() {
+  const change = useAccountState(state => selectActivePlan(state)?.lastChange);
+  const myId = useAccountState(state => state.me.id);
+  const lastTrainedAt = useAccountState(state =>
+    state.sessions.reduce((latest, {startedAt}) => (startedAt > latest ? startedAt : latest), ''),
+  );
+  const [seenAt, setSeenAt] = useDraft('planChangeSeen');
+  if (
+    !change ||
+    change.assigned ||
+    change.byId === myId ||
+    change.at === seenAt ||
+    change.at < lastTrainedAt
+  ) {
+    return null;
+  }
+  return (
+    <PlanChangeCard change={change}>
+      <Button kind="link" title="Got it" onPress={() => setSeenAt(change.at)} />
+    </PlanChangeCard>
+  );
+}
+
+/** Whatever needs the member's eye before they train. Usually nothing. */
+export function TodayNotices() {
+  const damaged = useAccountState(state => state.damaged);
+  return (
+    <>
+      {damaged && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          text="Something unsent on this phone was damaged and has been set aside. Everything else is whole."
+        />
+      )}
+      <LeftWorkout />
+      <Unsent />
+      <PlanNews />
+    </>
+  );
+}

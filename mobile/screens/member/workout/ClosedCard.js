@@ -1,0 +1,38 @@
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {isDone, openSets} from '../../../../rules/workout/blocks.js';
+import {focusBlock} from '../../../../rules/workout/exercises.js';
+import {Card, FaultPill, Glyph, ListRow, Row} from '../../../components';
+import {counted, dotted, setsText} from '../../../src/text/training';
+
+/** An exercise that is not the open one. */
+export const ClosedCard = memo(function ClosedCard({block, exercise, units, editor, hasRecord}) {
+  const done = block.sets.filter(isDone);
+  const isOpen = openSets(block).length > 0;
+  const detail = isOpen
+    ? dotted(
+        `${done.length} of ${counted(block.sets.length, 'set')}`,
+        block.supersetId && 'superset',
+      )
+    : dotted(setsText(done, units), block.skipped && 'Skipped') || 'No sets';
+  const finished = (
+    <Row>
+      {hasRecord && <Glyph name="trophy-outline" tone="warning" />}
+      <Glyph name="check-circle" tone="success" />
+    </Row>
+  );
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        label={dotted(exercise.name, detail, hasRecord && 'new record')}
+        title={exercise.name}
+        detail={detail}
+        right={isOpen || done.length === 0 ? undefined : finished}
+        onPress={() => editor.change(workout => focusBlock(workout, block.id))}>
+        {isOpen && <FaultPill exercise={exercise} />}
+      </ListRow>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({card: {paddingVertical: 0, paddingHorizontal: 14}});

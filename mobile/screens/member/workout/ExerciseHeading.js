@@ -1,0 +1,129 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {formatClock} from '../../../../rules/restTimer.js';
+import {stickyNoteSchema} from '../../../../rules/schemas/me.js';
+import {MAX_NOTE_LENGTH} from '../../../../rules/sizeLimits.js';
+import {blockById} from '../../../../rules/workout/blocks.js';
+import {
+  Button,
+  Column,
+  FaultPill,
+  Fill,
+  Glyph,
+  IconButton,
+  Instructions,
+  Pill,
+  Row,
+  Text,
+  askForText,
+} from '../../../components';
+import {useAccount, useAccountState} from '../../../src/store/AccountContext';
+import {selectExercises, selectMachines, selectNotes} from '../../../src/store/selectors';
+import {dotted, machineText, targetText} from '../../../src/text/training';
+import {showExerciseMenu} from './menus';
+
+const Hint = ({icon, text}) =>
+  text ? (
+    <Row gap={6} style={styles.hint}>
+      <Glyph name={icon} size={17} tone="secondary" />
+      <Fill>
+        <Text variant="detail">{text}</Text>
+      </Fill>
+    </Row>
+  ) : null;
+
+/** The top of the open card: what to do, and what to keep in mind. It holds still between sets. */
+export const ExerciseHeading = memo(function ExerciseHeading(props) {
+  const {blockId, target, restSec, coachNote, substitutedFrom, inSuperset} = props;
+  const {exercise, units, editor, isRunning} = props;
+  const navigation = useNavigation();
+  const {outbox} = useAccount();
+  const machines = useAccountState(selectMachines);
+  const replaced = useAccountState(state => selectExercises(state).get(substitutedFrom));
+  const note = useAccountState(state => selectNotes(state).get(exercise.id));
+  const [showsHowTo, setShowsHowTo] = useState(false);
+
+  const onNote = () =>
+    askForText({
+      title: exercise.name,
+      label: 'My note',
+      hint: 'Shown every time, such as your seat height',
+      value: note,
+      limit: MAX_NOTE_LENGTH,
+      schema: stickyNoteSchema.shape.note,
+      onSave: text => outbox.add('note', {exerciseId: exercise.id, note: text}),
+    });
+
+  function openMenu() {
+    const workout = editor.current();
+    const block = blockById(workout, blockId);
+    const position = workout.blocks.indexOf(block);
+    const onAsk = () =>
+      navigation.navigate('NewRequest', {
+        exerciseId: substitutedFrom ?? exercise.id,
+        planItemId: block.planItemId,
+      });
+    showExerciseMenu({
+      block,
+      exercise,
+      editor,
+      place: {isFirst: position === 0, isLast: position === workout.blocks.length - 1},
+      running: isRunning && {onNote, onAsk},
+    });
+  }
+
+  // The target weight was meant for the exercise that this one replaces.
+  const ownTarget = replaced ? target && {...target, targetWeightKg: null} : target;
+  return (
+    <Column gap={6}>
+      <Row gap={4}>
+        <Fill>
+          <Text variant="title" role="heading" aria-level={2}>
+            {exercise.name}
+          </Text>
+        </Fill>
+        <Button
+          kind="link"
+          title={showsHowTo ? 'Hide' : 'How to'}
+          aria-expanded={showsHowTo}
+          style={styles.control}
+          onPress={() => setShowsHowTo(!showsHowTo)}
+        />
+        <IconButton
+          icon="dots-horizontal"
+          label="Exercise options"
+          style={[styles.control, styles.menu]}
+          onPress={openMenu}
+        />
+      </Row>
+      <Text variant="detail">
+        {dotted(
+          machineText(exercise, machines),
+          ownTarget && targetText(ownTarget, units),
+          isRunning && `rest ${formatClock(restSec)}`,
+        )}
+      </Text>
+      {inSuperset && (
+        <Row>
+          <Pill icon="link-variant" text="Superset" />
+        </Row>
+      )}
+      {isRunning && <FaultPill exercise={exercise} />}
+      <Hint icon="swap-horizontal" text={replaced && `Instead of ${replaced.name}`} />
+      <Hint icon="whistle-outline" text={coachNote && `Coach: ${coachNote}`} />
+      <Hint icon="pin-outline" text={note} />
+      {showsHowTo ? (
+        <Instructions exercise={exercise} />
+      ) : (
+        <Hint icon="alert-outline" text={isRunning && exercise.attentionPoints[0]} />
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  hint: {alignItems: 'flex-start'},
+  control: {marginVertical: -10, flexShrink: 0},
+  menu: {marginRight: -8},
+});

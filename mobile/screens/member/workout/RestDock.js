@@ -1,0 +1,87 @@
+import {
+  REST_EXTENSION_SEC,
+  REST_WARNING_SEC,
+  extendRest,
+  formatClock,
+} from '../../../../rules/restTimer.js';
+import {upNext} from '../../../../rules/workout/blocks.js';
+import {Button, Column, Fill, Meter, Row, Text} from '../../../components';
+import {useAccountState} from '../../../src/store/AccountContext';
+import {selectExercises, selectUnits} from '../../../src/store/selectors';
+import {dotted, setText} from '../../../src/text/training';
+import {nextSetName} from '../../../src/text/workout';
+import {GUTTER, RADIUS, themedStyles} from '../../../src/theme';
+import {useRestLeft} from './clocks';
+
+function Countdown({rest, children}) {
+  const left = useRestLeft(rest);
+  const ending = left <= REST_WARNING_SEC ? 'warning' : undefined;
+  const tone = left === 0 ? 'success' : ending;
+  return (
+    <>
+      <Row>
+        <Fill gap={0}>
+          <Text variant="caps" tone={tone}>
+            {left === 0 ? 'Rest is over' : 'Rest'}
+          </Text>
+          <Text variant="clock" role="timer" tone={tone} maxFontSizeMultiplier={1}>
+            {formatClock(left)}
+          </Text>
+        </Fill>
+        {children}
+      </Row>
+      <Meter share={left / rest.totalSec} tone={tone} />
+    </>
+  );
+}
+
+/** Below the list, never over it. */
+export function RestDock({workout, editor}) {
+  const styles = useStyles();
+  const exercises = useAccountState(selectExercises);
+  const units = useAccountState(selectUnits);
+  const set = upNext(workout)?.set;
+  const isFilled = set && set.weightKg !== null && set.reps !== null;
+  const changeRest = restAfter => () =>
+    editor.change((current, {now}) => ({
+      ...current,
+      rest: current.rest && restAfter(current.rest, now),
+    }));
+
+  return (
+    <Column style={styles.dock}>
+      <Countdown rest={workout.rest}>
+        <Button
+          kind="outline"
+          title={`+${REST_EXTENSION_SEC} s`}
+          style={styles.button}
+          onPress={changeRest(extendRest)}
+        />
+        <Button
+          kind="outline"
+          title="Skip"
+          style={styles.button}
+          onPress={changeRest(() => null)}
+        />
+      </Countdown>
+      <Text variant="detail" numberOfLines={2}>
+        {dotted(nextSetName(workout, exercises), isFilled && setText(set, units)) ||
+          'Add a set or an exercise, or finish'}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  dock: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 14,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  button: {minWidth: 72, minHeight: 52},
+}));

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatClock} from '../../../../rules/restTimer.js';
+import {Fill, Glyph, Text, Touch} from '../../../components';
+import {useAccountState} from '../../../src/store/AccountContext';
+import {sessionTitle} from '../../../src/text/training';
+import {GUTTER, themedStyles} from '../../../src/theme';
+import {useRestLeft} from './clocks';
+
+function RestLeft({rest}) {
+  const left = useRestLeft(rest);
+  return left > 0 ? `Rest ${formatClock(left)}` : 'Rest is over';
+}
+
+/** Above the tabs while a workout is put aside. */
+export function WorkoutBar() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const title = useAccountState(({workout}) => workout && sessionTitle(workout));
+  const rest = useAccountState(state => state.workout?.rest);
+  return (
+    title && (
+      <Touch
+        label="Back to workout"
+        onPress={() => navigation.navigate('Workout')}
+        style={styles.bar}>
+        <Glyph name="chevron-up" tone="onAction" />
+        <Fill>
+          <Text variant="row" tone="onAction" numberOfLines={1}>
+            {title}
+          </Text>
+        </Fill>
+        <Text variant="row" tone="onAction" style={styles.rest}>
+          {rest ? <RestLeft rest={rest} /> : 'Resume'}
+        </Text>
+      </Touch>
+    )
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    backgroundColor: colors.action,
+  },
+  rest: {fontVariant: ['tabular-nums']},
+}));

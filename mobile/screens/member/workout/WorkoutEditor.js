@@ -1,0 +1,129 @@
+import {memo, useMemo, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {workoutNoteSchema} from '../../../../rules/schemas/sessions.js';
+import {blockById, openSets} from '../../../../rules/workout/blocks.js';
+import {addExercises} from '../../../../rules/workout/exercises.js';
+import {recordsBySet} from '../../../../rules/workout/finish.js';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Row,
+  Text,
+  askForText,
+  pickExercise,
+} from '../../../components';
+import {useAccount, useAccountState} from '../../../src/store/AccountContext';
+import {selectExercises, selectRecords, selectUnits} from '../../../src/store/selectors';
+import {GUTTER} from '../../../src/theme';
+import {ClosedCard} from './ClosedCard';
+import {ExerciseCard} from './ExerciseCard';
+import {logSet} from './logging';
+import {useFollowingScroll} from './useFollowingScroll';
+
+const WorkoutActions = memo(function WorkoutActions({note, editor, isEmpty}) {
+  const add = () =>
+    pickExercise({
+      title: 'Add exercises',
+      several: true,
+      onPick: ids => editor.change((workout, context) => addExercises(workout, ids, context)),
+    });
+  const editNote = () =>
+    askForText({
+      title: 'Workout note',
+      label: 'How did it go?',
+      multiline: true,
+      value: note,
+      schema: workoutNoteSchema,
+      onSave: text => editor.change(workout => ({...workout, note: text || null})),
+    });
+
+  if (isEmpty) {
+    return (
+      <EmptyState
+        icon="dumbbell"
+        title="What are you training?"
+        text="Pick exercises, or scan a machine from the Scan tab."
+        action={{title: 'Add exercise', onPress: add}}
+      />
+    );
+  }
+  return (
+    <>
+      {note && (
+        <Card>
+          <Text>{note}</Text>
+        </Card>
+      )}
+      <Row>
+        <Button kind="outline" grow icon="plus" title="Add exercise" onPress={add} />
+        <Button
+          kind="outline"
+          grow
+          icon="note-edit-outline"
+          title={note ? 'Edit note' : 'Add note'}
+          onPress={editNote}
+        />
+      </Row>
+    </>
+  );
+});
+
+/** The exercises of a running workout, or of a past one being corrected. */
+export function WorkoutEditor({workout, editor, header, children}) {
+  const {store} = useAccount();
+  const exercises = useAccountState(selectExercises);
+  const recordsBefore = useAccountState(selectRecords);
+  const units = useAccountState(selectUnits);
+  const [pickedSetId, setPickedSetId] = useState(null);
+
+  const isRunning = !workout.finishedAt;
+  const open = blockById(workout, workout.focusId);
+  const selected = open && (open.sets.find(set => set.id === pickedSetId) ?? openSets(open)[0]);
+  const records = isRunning ? recordsBySet(workout, exercises, recordsBefore) : new Map();
+
+  const {scrollProps, contentRef, cardRef, rowRef} = useFollowingScroll(open?.id, selected?.id);
+  const controls = useMemo(
+    () => ({
+      cardRef,
+      rowRef,
+      select: setPickedSetId,
+      tick: setId => logSet(store, editor, setId).then(() => setPickedSetId(null)),
+    }),
+    [cardRef, rowRef, store, editor],
+  );
+
+  function cardOf(block) {
+    const shared = {block, exercise: exercises.get(block.exerciseId), units, editor};
+    return block === open ? (
+      <ExerciseCard
+        key={block.id}
+        {...shared}
+        selectedSetId={selected?.id}
+        records={records}
+        controls={controls}
+        isRunning={isRunning}
+      />
+    ) : (
+      <ClosedCard
+        key={block.id}
+        {...shared}
+        hasRecord={block.sets.some(set => records.has(set.id))}
+      />
+    );
+  }
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+      <Column ref={contentRef} collapsable={false} gap={10} style={styles.content}>
+        {header}
+        {workout.blocks.map(cardOf)}
+        <WorkoutActions note={workout.note} editor={editor} isEmpty={workout.blocks.length === 0} />
+        {children}
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({content: {paddingHorizontal: GUTTER, paddingVertical: 12}});

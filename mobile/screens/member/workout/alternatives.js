@@ -1,0 +1,49 @@
+import {alternativesFor} from '../../../../rules/alternatives.js';
+import {EmptyState, List, ListRow, Text, closeSheet, showSheet} from '../../../components';
+import {useAccountState} from '../../../src/store/AccountContext';
+import {selectExercises, selectMachines} from '../../../src/store/selectors';
+import {exerciseDetail} from '../../../src/text/training';
+
+function Alternatives({exercise, onPick}) {
+  const exercises = useAccountState(selectExercises);
+  const machines = useAccountState(selectMachines);
+  const faults = useAccountState(state => state.faults);
+  const alternatives = alternativesFor(exercise, {exercises, machines, faults});
+
+  function pick({id}) {
+    closeSheet();
+    return onPick(id);
+  }
+
+  if (alternatives.length === 0) {
+    return (
+      <EmptyState
+        icon="swap-horizontal"
+        title="No alternative available"
+        text="Do another exercise first, and come back to this one."
+      />
+    );
+  }
+  return (
+    <>
+      <Text tone="secondary">These train the same muscles. Your plan stays as it is.</Text>
+      <List bare>
+        {alternatives.map(each => (
+          <ListRow
+            key={each.id}
+            label={each.name}
+            title={each.name}
+            detail={exerciseDetail(each, machines)}
+            onPress={() => pick(each)}
+          />
+        ))}
+      </List>
+    </>
+  );
+}
+
+export const showAlternatives = (exercise, onPick) =>
+  showSheet({
+    title: `Instead of ${exercise.name}`,
+    content: <Alternatives exercise={exercise} onPick={onPick} />,
+  });
