@@ -1,6 +1,7 @@
 import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLUMN_WIDTH, GUTTER, RADIUS, themedStyles} from '../src/theme';
+import {Coverable} from './Coverable';
 import {IconButton} from './IconButton';
 import {Fill, Row} from './Layout';
 import {Text} from './Text';
@@ -29,37 +30,42 @@ export function SheetHost() {
       animationType="fade"
       aria-label={sheet.title}
       onRequestClose={dismiss}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, {paddingTop: insets.top + 24}]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={dismiss}
-        />
-        <View
-          key={sheet.key}
-          style={[styles.sheet, sheet.tall && styles.tall, {paddingBottom: insets.bottom}]}>
-          <View style={styles.handle} />
-          <Row style={styles.heading}>
-            <Fill>
-              <Text variant="title" role="heading" aria-level={2}>
-                {sheet.title}
-              </Text>
-            </Fill>
-            <IconButton icon="close" tone="secondary" label="Close" onPress={dismiss} />
-          </Row>
-          {sheet.tall ? (
-            sheet.content
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {sheet.content}
-            </ScrollView>
-          )}
-        </View>
-        <ToastHost />
-      </KeyboardAvoidingView>
+      {/* A modal lies above the whole app, and so above its cover. */}
+      <Coverable>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.backdrop, {paddingTop: insets.top + 24}]}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={dismiss}
+          />
+          <View
+            key={sheet.key}
+            style={[styles.sheet, sheet.tall && styles.tall, {paddingBottom: insets.bottom}]}>
+            <View style={styles.handle} />
+            <Row style={styles.heading}>
+              <Fill>
+                <Text variant="title" role="heading" aria-level={2}>
+                  {sheet.title}
+                </Text>
+              </Fill>
+              <IconButton icon="close" tone="secondary" label="Close" onPress={dismiss} />
+            </Row>
+            {sheet.tall ? (
+              sheet.content
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}>
+                {sheet.content}
+              </ScrollView>
+            )}
+          </View>
+          <ToastHost />
+        </KeyboardAvoidingView>
+      </Coverable>
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import {create} from 'zustand';
 import {announce} from '../src/device/announce';
+import {useCover} from './cover';
 
 export const useToast = create(() => ({toast: null}));
 
@@ -8,7 +9,9 @@ export const hideToast = () => useToast.setState({toast: null});
 /** `tone`: success, link, warning or danger. `onPress` makes the toast lead somewhere. */
 export function showToast(text, {tone = 'success', icon, onPress} = {}) {
   useToast.setState({toast: {text, tone, icon, onPress}});
-  announce(text);
+  if (!useCover.getState().cover) {
+    announce(text);
+  }
 }
 
 /** Runs something that a person asked for, and tells them if it fails. */

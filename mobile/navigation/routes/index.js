@@ -2,10 +2,11 @@
 import * as floor from './floor';
 import * as plans from './plans';
 import * as requests from './requests';
+import * as settings from './settings';
 import * as staff from './staff';
 import * as training from './training';
 
-const AREAS = [training, plans, requests, floor, staff];
+const AREAS = [training, plans, requests, floor, settings, staff];
 
 export const IN_TABS = Object.assign({}, ...AREAS.map(area => area.inTabs));
 

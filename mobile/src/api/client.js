@@ -75,6 +75,7 @@ export function authorise(client, signIn, {keep, onEnded}) {
     post: withBody('post'),
     put: withBody('put'),
     patch: withBody('patch'),
+    authorization: () => `Bearer ${current.accessToken}`,
     signOut: () => client.post('/auth/sign-out', {refreshToken: current.refreshToken}),
   };
 }

@@ -3,7 +3,7 @@ import {useStore} from 'zustand';
 
 export const AccountContext = createContext(null);
 
-/** The signed-in person's `{api, outbox, sync, training, drafts, store}`. */
+/** The signed-in person's `{api, outbox, sync, training, drafts, lock, store}`. */
 export const useAccount = () => useContext(AccountContext);
 
 /** Reads from their store. A selector must return a stable value: see selectors.js. */

@@ -4,6 +4,7 @@ import {createSync} from '../sync/sync';
 import {EMPTY_CACHE, createCache} from './cache';
 import {openDisk} from './disk';
 import {createDrafts} from './drafts';
+import {createLock} from './lock';
 import {createTraining} from './training';
 
 /**
@@ -18,6 +19,7 @@ export async function openAccount({user, api, durableStore, settingsStore, clock
   const sync = createSync({store, api, cache, outbox, clock});
   const training = createTraining({store, disk, outbox, clock});
   const drafts = createDrafts({store, disk});
+  const lock = createLock({store, disk});
 
   await cache.load();
   training.load();
@@ -25,5 +27,5 @@ export async function openAccount({user, api, durableStore, settingsStore, clock
     damaged: disk.damagedKeys.some(key => key === 'workout' || key.startsWith('outbox/')),
   });
 
-  return {store, api, cache, outbox, sync, training, drafts};
+  return {store, api, cache, outbox, sync, training, drafts, lock};
 }

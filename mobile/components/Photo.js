@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import {Image} from 'react-native';
+import {GuardedImage} from '../src/device/GuardedImage';
+import {pickPhoto} from '../src/device/photos';
+import {useAccount} from '../src/store/AccountContext';
+import {RADIUS, themedStyles} from '../src/theme';
+import {Banner} from './Banner';
+import {Button} from './Button';
+import {Column, Row} from './Layout';
+import {Text} from './Text';
+
+function useFrame(label) {
+  const {photo} = useStyles();
+  return {accessible: true, 'aria-label': label, resizeMode: 'contain', style: photo};
+}
+
+/** A photo that the gym's server holds. */
+export function Photo({photoKey, label}) {
+  const {api, sync} = useAccount();
+  const frame = useFrame(label);
+  const [failed, setFailed] = useState(null);
+  const source = api.media.source(photoKey);
+
+  // An exchange renews an expired token, and with a new one the image tries again.
+  const onError = () => sync.now().then(() => setFailed(source));
+
+  return failed?.uri === source.uri && failed.authorization === source.authorization ? (
+    <Banner tone="secondary" icon="image-off-outline" text="The photo could not be loaded.">
+      <Row>
+        <Button kind="link" title="Load the photo" onPress={() => setFailed(null)} />
+      </Row>
+    </Banner>
+  ) : (
+    <GuardedImage {...source} {...frame} onError={onError} />
+  );
+}
+
+/** `value` is null, a stored photo's key, or a photo just picked. */
+export function PhotoField({value, onChange}) {
+  const frame = useFrame('Chosen photo');
+  const pickFrom = source => async () => onChange((await pickPhoto(source)) ?? value);
+  return (
+    <Column gap={6}>
+      <Text variant="label">Photo (optional)</Text>
+      {typeof value === 'string' && <Photo photoKey={value} label="Chosen photo" />}
+      {value?.dataUri && <Image source={{uri: value.dataUri}} {...frame} />}
+      {value ? (
+        <Button kind="outline" icon="close" title="Remove photo" onPress={() => onChange(null)} />
+      ) : (
+        <Row>
+          <Button
+            grow
+            kind="outline"
+            icon="camera-outline"
+            title="Take photo"
+            onPress={pickFrom('camera')}
+          />
+          <Button
+            grow
+            kind="outline"
+            icon="image-outline"
+            title="Choose photo"
+            onPress={pickFrom('library')}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  photo: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.inset,
+  },
+}));

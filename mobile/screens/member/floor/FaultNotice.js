@@ -1,0 +1,41 @@
+import {openFaultOf} from '../../../../rules/faults.js';
+import {FAULT_CATEGORY_NAMES} from '../../../../rules/vocabulary.js';
+import {Banner, Button, Text, showToast} from '../../../components';
+import {newId} from '../../../src/device/ids';
+import {useAccount, useAccountState} from '../../../src/store/AccountContext';
+import {selectFaults} from '../../../src/store/faults';
+import {dotted} from '../../../src/text/training';
+
+export const useOpenFault = machineId =>
+  useAccountState(state => openFaultOf(selectFaults(state), machineId));
+
+function whoReported({reportCount, reportedByMe}) {
+  if (reportedByMe) {
+    return reportCount > 1 ? `Reported by you and ${reportCount - 1} more` : 'Reported by you';
+  }
+  return reportCount > 1 && `Reported by ${reportCount} people`;
+}
+
+/** A machine's open fault, with "+1 me too" for a member who has not reported it. */
+export function FaultNotice({fault, onMeToo}) {
+  const {outbox} = useAccount();
+  const what = [FAULT_CATEGORY_NAMES[fault.category], fault.note].filter(Boolean).join('. ');
+  const detail = dotted(
+    fault.blocking ? 'Out of use' : 'Still in use',
+    fault.status === 'in_progress' && 'Staff are on it',
+    whoReported(fault),
+  );
+
+  function meToo() {
+    outbox.add('meToo', {clientId: newId(), faultId: fault.id, machineId: fault.machineId});
+    showToast('Thanks, your +1 is added');
+    onMeToo?.();
+  }
+
+  return (
+    <Banner tone="warning" icon="wrench-outline" text={`Already reported: ${what}`}>
+      <Text variant="detail">{detail}</Text>
+      {!fault.reportedByMe && <Button kind="outline" title="+1 me too" onPress={meToo} />}
+    </Banner>
+  );
+}

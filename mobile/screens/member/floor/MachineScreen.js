@@ -1,0 +1,143 @@
+import {useState} from 'react';
+import {openSets} from '../../../../rules/workout/blocks.js';
+import {substituteExercise} from '../../../../rules/workout/exercises.js';
+import {MUSCLE_NAMES} from '../../../../rules/vocabulary.js';
+import {
+  Banner,
+  Button,
+  Card,
+  Chips,
+  Instructions,
+  Photo,
+  Row,
+  Screen,
+  SendState,
+  Text,
+} from '../../../components';
+import {useAccount, useAccountState} from '../../../src/store/AccountContext';
+import {selectQueuedReports} from '../../../src/store/faults';
+import {selectActivePlan, selectMachines} from '../../../src/store/selectors';
+import {dotted} from '../../../src/text/training';
+import {showAlternatives} from '../workout/alternatives';
+import {FaultNotice, useOpenFault} from './FaultNotice';
+
+const openBlocks = workout => workout?.blocks.filter(block => openSets(block).length > 0) ?? [];
+
+/** The machine's exercises, and the one on show: at first the one that the member came for. */
+function useExerciseOn(machine) {
+  const all = useAccountState(state => state.exercises);
+  const workout = useAccountState(state => state.workout);
+  const plan = useAccountState(selectActivePlan);
+  const [chosenId, choose] = useState(null);
+
+  const exercises = all.filter(each => each.machineId === machine.id && each.active);
+  const ahead = [...openBlocks(workout), ...(plan?.days.flatMap(day => day.items) ?? [])];
+  const exercise = [chosenId, ...ahead.map(each => each.exerciseId)]
+    .map(id => exercises.find(each => each.id === id))
+    .find(Boolean);
+  return {exercises, exercise: exercise ?? exercises[0], choose};
+}
+
+export function MachineScreen({navigation, route}) {
+  const {machineId} = route.params;
+  const {store, training} = useAccount();
+  const machine = useAccountState(state => selectMachines(state).get(machineId));
+  const fault = useOpenFault(machineId);
+  const reports = useAccountState(selectQueuedReports);
+  const {exercises, exercise, choose} = useExerciseOn(machine);
+
+  const toWorkout = () => navigation.navigate('Workout', undefined, {pop: true});
+
+  function add(exerciseId) {
+    training.addExercise(exerciseId);
+    toWorkout();
+  }
+
+  function doInstead(exerciseId) {
+    const busy = openBlocks(store.getState().workout).find(
+      block => block.exerciseId === exercise.id,
+    );
+    if (busy) {
+      training.workout.change((workout, context) =>
+        substituteExercise(workout, busy.id, exerciseId, context),
+      );
+      toWorkout();
+    } else {
+      add(exerciseId);
+    }
+  }
+
+  const actions = machine.active && (
+    <>
+      <Row>
+        {exercise && (
+          <Button
+            grow
+            kind="outline"
+            icon="swap-horizontal"
+            title="Machine busy"
+            onPress={() => showAlternatives(exercise, doInstead)}
+          />
+        )}
+        <Button
+          grow
+          kind="outline"
+          icon="wrench-outline"
+          title="Report fault"
+          onPress={() => navigation.navigate('ReportFault', {machineId})}
+        />
+      </Row>
+      {exercise && <Button title="Add to session" onPress={() => add(exercise.id)} />}
+    </>
+  );
+
+  return (
+    <Screen title={`Machine ${machine.number}`} footer={actions}>
+      <Text variant="hero">{machine.name}</Text>
+      {!machine.active && (
+        <Banner
+          tone="warning"
+          icon="cancel"
+          text="This machine is retired. Ask the staff what to use instead."
+        />
+      )}
+      {fault && machine.active && <FaultNotice fault={fault} />}
+      {reports
+        .filter(item => item.payload.machineId === machineId)
+        .map(item => (
+          <SendState
+            key={item.id}
+            item={item}
+            onEdit={() => navigation.navigate('ReportFault', {item})}
+          />
+        ))}
+      {machine.photoKey && <Photo photoKey={machine.photoKey} label={`Photo of ${machine.name}`} />}
+      {exercises.length > 1 && (
+        <Chips
+          scroll
+          label="Exercise"
+          options={Object.fromEntries(exercises.map(({id, name}) => [id, name]))}
+          value={exercise.id}
+          onChange={choose}
+        />
+      )}
+      {exercise ? (
+        <Card>
+          <Text variant="section" role="heading" aria-level={2}>
+            {exercise.name}
+          </Text>
+          <Text variant="detail">
+            {dotted(
+              ...[exercise.primaryMuscle, ...exercise.secondaryMuscles].map(
+                muscle => MUSCLE_NAMES[muscle],
+              ),
+            )}
+          </Text>
+          <Instructions exercise={exercise} />
+        </Card>
+      ) : (
+        machine.active && <Banner text="Your gym has not added an exercise for this machine." />
+      )}
+    </Screen>
+  );
+}

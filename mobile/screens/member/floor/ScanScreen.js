@@ -1,0 +1,66 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import {machineForCode, machineForNumber} from '../../../../rules/qrCodes.js';
+import {Button, ErrorBanner, Field, RequestsButton, Screen} from '../../../components';
+import {useCover} from '../../../components/cover';
+import {useAccountState} from '../../../src/store/AccountContext';
+import {selectMachines} from '../../../src/store/selectors';
+import {Viewfinder} from './Viewfinder';
+
+const NOT_LOADED = "Your gym's machines are not on this phone yet. Connect once to load them.";
+
+export function ScanScreen({navigation}) {
+  const machines = useAccountState(selectMachines);
+  const isLoaded = useAccountState(state => state.cursor !== null || state.machines.length > 0);
+  const isFocused = useIsFocused();
+  const isCovered = useCover(state => state.cover !== null);
+  const [number, setNumber] = useState('');
+  const [miss, setMiss] = useState(null);
+
+  function open(machine, from, message) {
+    setMiss(machine ? null : {from, message: isLoaded ? message : NOT_LOADED});
+    if (machine) {
+      Keyboard.dismiss();
+      setNumber('');
+      navigation.navigate('Machine', {machineId: machine.id});
+    }
+  }
+
+  const openCode = text =>
+    open(machineForCode(text, machines), 'code', 'This code does not belong to your gym');
+
+  const openNumber = () =>
+    open(
+      machineForNumber(number, machines),
+      'number',
+      number.trim() ? 'No machine in your gym has that number.' : 'Enter the number on the label.',
+    );
+
+  function type(text) {
+    setNumber(text);
+    setMiss(null);
+  }
+
+  const byNumber = (
+    <>
+      <Field
+        label="Machine number"
+        inputMode="numeric"
+        returnKeyType="go"
+        value={number}
+        error={miss?.from === 'number' && miss.message}
+        onChangeText={type}
+        onSubmitEditing={openNumber}
+      />
+      <Button title="Open machine" onPress={openNumber} />
+    </>
+  );
+
+  return (
+    <Screen title="Scan" right={<RequestsButton />} footer={byNumber}>
+      <ErrorBanner error={miss?.from === 'code' && miss} />
+      <Viewfinder active={isFocused && !isCovered} onCode={openCode} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import {View} from 'react-native';
+import {EmptyState, Text} from '../../../components';
+import {QrCamera, useCameraAccess} from '../../../src/device/QrCamera';
+import {RADIUS, themedStyles} from '../../../src/theme';
+
+const WHY = "The camera reads the QR code on a machine, to show you how it's used.";
+
+/** The camera, or why it can't be shown. */
+export function Viewfinder({active, onCode}) {
+  const styles = useStyles();
+  const {status, request, openSettings} = useCameraAccess();
+
+  if (status === 'granted') {
+    return (
+      <>
+        <View style={styles.camera}>
+          <QrCamera active={active} onCode={onCode} />
+        </View>
+        <Text tone="secondary" centered>
+          Point the camera at the QR code on a machine.
+        </Text>
+      </>
+    );
+  }
+  const states = {
+    ask: {
+      icon: 'qrcode-scan',
+      title: 'Scan a machine',
+      text: WHY,
+      action: {kind: 'outline', title: 'Use the camera', onPress: request},
+    },
+    denied: {
+      icon: 'camera-off-outline',
+      title: 'The camera is not allowed',
+      text: `${WHY} Allow it in the system settings, or type the machine's number.`,
+      action: {kind: 'outline', title: 'Open system settings', onPress: openSettings},
+    },
+    none: {
+      icon: 'qrcode-scan',
+      title: 'Look up a machine',
+      text: "Scanning needs the phone app and a camera. Type the number on the machine's label to see how it's used, or to report a fault.",
+    },
+  };
+  return <EmptyState {...states[status]} />;
+}
+
+const useStyles = themedStyles(colors => ({
+  camera: {
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {List, ListRow, Section, confirm, showToast} from '../../../components';
+import {shareFile} from '../../../src/device/share';
+import {useAccount, useAccountState} from '../../../src/store/AccountContext';
+import {selectUnsent} from '../../../src/store/selectors';
+import {deleteTrainingData} from '../../../src/store/trainingData';
+import {counted} from '../../../src/text/training';
+
+const DELETION = {
+  title: 'Delete your training data?',
+  text: "All your workouts, sets, records and trophies are deleted, at your gym and on every phone. So is a workout that is running or unsent. Your plan and account stay. This can't be undone.",
+  action: 'Delete for good',
+  danger: true,
+};
+
+async function exportTraining({api, sync}) {
+  // Workouts that are still queued belong in the file.
+  await sync.now();
+  await shareFile({name: 'training.csv', type: 'text/csv', text: await api.me.trainingCsv()});
+}
+
+export function TrainingData() {
+  const account = useAccount();
+  const navigation = useNavigation();
+  const unsent = useAccountState(selectUnsent).length;
+  const exporting = useMutation({mutationFn: () => exportTraining(account)});
+  const deleting = useMutation({mutationFn: () => deleteTrainingData(account)});
+
+  async function askToDelete() {
+    if (await confirm(DELETION)) {
+      await deleting.mutateAsync();
+      showToast('Your training data is deleted');
+    }
+  }
+
+  return (
+    <Section title="Your data">
+      <List>
+        {unsent > 0 && (
+          <ListRow
+            icon="cloud-off-outline"
+            title="Unsent"
+            detail={counted(unsent, 'item')}
+            onPress={() => navigation.navigate('Unsent')}
+          />
+        )}
+        <ListRow
+          icon="tray-arrow-down"
+          label="Export my training"
+          title="Export my training"
+          detail="Every set, as a CSV file"
+          disabled={exporting.isPending}
+          onPress={exporting.mutateAsync}
+        />
+        <ListRow
+          icon="trash-can-outline"
+          tone="danger"
+          title="Delete my training data"
+          disabled={deleting.isPending}
+          onPress={askToDelete}
+        />
+      </List>
+    </Section>
+  );
+}

@@ -1,0 +1,16 @@
+import {Banner} from '../../components';
+import {useAccountState} from '../../src/store/AccountContext';
+
+/** For a staff screen that shows the cache, but can't save without the server. */
+export function OfflineNotice() {
+  const online = useAccountState(state => state.online);
+  return (
+    !online && (
+      <Banner
+        tone="warning"
+        icon="cloud-off-outline"
+        text="You are offline. Changes here need a connection."
+      />
+    )
+  );
+}

@@ -1,0 +1,48 @@
+import {isOpenFault} from '../../../rules/faults.js';
+import {List, ListRow, Pill, RequestsButton, Screen} from '../../components';
+import {useAccountState} from '../../src/store/AccountContext';
+
+const openCount = count => (count > 0 ? `${count} open` : 'None open');
+
+export function StaffScreen({navigation}) {
+  const isAdmin = useAccountState(state => state.me.role === 'admin');
+  const inbox = useAccountState(state => state.inbox);
+  const faults = useAccountState(state => state.faults.filter(isOpenFault).length);
+  const unread = inbox.filter(request => request.unread > 0).length;
+
+  const row = (route, title, icon, detail, right) => (
+    <ListRow
+      icon={icon}
+      title={title}
+      detail={detail}
+      right={right}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
+
+  return (
+    <Screen title="Staff" right={<RequestsButton />}>
+      <List>
+        {row(
+          'Requests',
+          'Requests',
+          'inbox-outline',
+          openCount(inbox.length),
+          unread > 0 ? <Pill text={`${unread} unread`} /> : undefined,
+        )}
+        {row(
+          'Members',
+          'Members',
+          'account-multiple-outline',
+          isAdmin ? 'Plans, limits and accounts' : 'Plans and limits',
+        )}
+      </List>
+      <List>
+        {row('Faults', 'Faults', 'wrench-outline', openCount(faults))}
+        {row('Catalogue', 'Catalogue', 'dumbbell', 'Machines, exercises and QR labels')}
+        {isAdmin &&
+          row('GymSettings', 'Gym settings', 'tune-variant', 'Trophies and self-built plans')}
+      </List>
+    </Screen>
+  );
+}

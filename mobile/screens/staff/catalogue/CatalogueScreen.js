@@ -1,0 +1,118 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {createSearch} from '../../../../rules/search.js';
+import {
+  Button,
+  Card,
+  CardList,
+  Chips,
+  EmptyState,
+  Fill,
+  IconButton,
+  ListRow,
+  Pill,
+  Row,
+  Screen,
+  SearchField,
+} from '../../../components';
+import {useAccount, useAccountState} from '../../../src/store/AccountContext';
+import {selectMachines} from '../../../src/store/selectors';
+import {exerciseDetail} from '../../../src/text/training';
+import {OfflineNotice} from '../OfflineNotice';
+import {printLabels} from './printLabels';
+
+const KINDS = {
+  machines: {
+    noun: 'machine',
+    editor: id => ['EditMachine', {machineId: id}],
+    detail: machine => `Machine ${machine.number}`,
+    order: (a, b) => a.number - b.number,
+  },
+  exercises: {
+    noun: 'exercise',
+    editor: id => ['EditExercise', {exerciseId: id}],
+    detail: exerciseDetail,
+    order: (a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1),
+  },
+};
+const KIND_NAMES = {machines: 'Machines', exercises: 'Exercises'};
+
+function useEntries(kind, query) {
+  const entries = useAccountState(state => state[kind]);
+  const machines = useAccountState(selectMachines);
+  const search = useMemo(() => {
+    const {detail, order} = KINDS[kind];
+    const rows = entries
+      .map(entry => ({...entry, detail: detail(entry, machines)}))
+      .sort((a, b) => b.active - a.active || order(a, b));
+    return createSearch(rows, row => `${row.name} ${row.detail}`);
+  }, [kind, entries, machines]);
+  return search(query);
+}
+
+export function CatalogueScreen({navigation}) {
+  const {api} = useAccount();
+  const [kind, setKind] = useState('machines');
+  const [query, setQuery] = useState('');
+  const entries = useEntries(kind, query);
+  const {noun, editor} = KINDS[kind];
+  const edit = id => navigation.navigate(...editor(id));
+
+  const renderEntry = ({id, name, detail, active}) => (
+    <Card style={styles.entry}>
+      <Row>
+        <Fill>
+          <ListRow
+            title={name}
+            detail={detail}
+            right={active ? null : <Pill tone="secondary" text="Retired" />}
+            onPress={() => edit(id)}
+          />
+        </Fill>
+        {kind === 'machines' && active && (
+          <IconButton
+            icon="qrcode"
+            tone="link"
+            label={`QR label of ${name}`}
+            onPress={() => navigation.navigate('Label', {machineId: id})}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+
+  return (
+    <Screen
+      title="Catalogue"
+      scroll={false}
+      right={
+        <IconButton
+          icon="printer-outline"
+          label="Print all labels"
+          onPress={() => printLabels(api)}
+        />
+      }
+      footer={<Button icon="plus" title={`New ${noun}`} onPress={() => edit()} />}>
+      <CardList
+        items={entries}
+        renderItem={renderEntry}
+        header={
+          <>
+            <OfflineNotice />
+            <Chips label="Kind" options={KIND_NAMES} value={kind} onChange={setKind} />
+            <SearchField label={`Search ${kind}`} value={query} onChangeText={setQuery} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="magnify"
+            title={`No ${noun} found`}
+            text={query ? 'Try another word, or add it.' : `Add your first ${noun} below.`}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({entry: {paddingVertical: 0}});
