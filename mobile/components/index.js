@@ -31,3 +31,4 @@ export {Touch} from './Touch';
 export {askForText, confirm, showMenu} from './dialogs';
 export {closeSheet, showSheet} from './sheet';
 export {reportingErrors, showToast} from './toast';
+export {useForm} from './useForm';

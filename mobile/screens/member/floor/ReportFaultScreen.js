@@ -10,9 +10,9 @@ import {
   PhotoField,
   Screen,
   Text,
+  useForm,
 } from '../../../components';
 import {newId} from '../../../src/device/ids';
-import {useForm} from '../../../src/hooks/useForm';
 import {useAccount, useAccountState} from '../../../src/store/AccountContext';
 import {selectMachines} from '../../../src/store/selectors';
 import {FaultNotice, useOpenFault} from './FaultNotice';

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {ROLE_NAMES} from '../../../../rules/vocabulary.js';
 import {
   Avatar,
-  Banner,
   Card,
   List,
   ListRow,
@@ -44,7 +43,9 @@ function AccountControls({user}) {
   const askToReset = asking(
     {
       title: 'Reset the password?',
-      text: `${name} is signed out everywhere, and needs a new activation code from you.`,
+      text: isMine
+        ? 'You get an activation code, with which you choose a new password on the sign-in page.'
+        : `${name} is signed out everywhere, and needs a new activation code from you.`,
       action: 'Make a new code',
     },
     reset.mutateAsync,
@@ -83,43 +84,38 @@ function AccountControls({user}) {
       <Card>
         <RoleField value={user.role} onChange={askForRole} />
       </Card>
-      {isMine ? (
-        // Each of these ends the sign-in, so an admin would never see their own new code.
-        <Banner text="This is your own account. Another admin can reset, deactivate or erase it." />
-      ) : (
-        <List>
-          {active && (
-            <ListRow
-              icon="lock-reset"
-              title="Reset password"
-              disabled={disabled}
-              onPress={askToReset}
-            />
-          )}
-          {active ? (
-            <ListRow
-              icon="account-off-outline"
-              title="Deactivate account"
-              disabled={disabled}
-              onPress={askToDeactivate}
-            />
-          ) : (
-            <ListRow
-              icon="account-check-outline"
-              title="Reactivate account"
-              disabled={disabled}
-              onPress={() => change.mutateAsync({active: true})}
-            />
-          )}
+      <List>
+        {active ? (
           <ListRow
-            icon="trash-can-outline"
-            tone="danger"
-            title="Erase account"
+            icon="lock-reset"
+            title="Reset password"
             disabled={disabled}
-            onPress={askToErase}
+            onPress={askToReset}
           />
-        </List>
-      )}
+        ) : (
+          <ListRow
+            icon="account-check-outline"
+            title="Reactivate account"
+            disabled={disabled}
+            onPress={() => change.mutateAsync({active: true})}
+          />
+        )}
+        {active && (
+          <ListRow
+            icon="account-off-outline"
+            title="Deactivate account"
+            disabled={disabled}
+            onPress={askToDeactivate}
+          />
+        )}
+        <ListRow
+          icon="trash-can-outline"
+          tone="danger"
+          title="Erase account"
+          disabled={disabled}
+          onPress={askToErase}
+        />
+      </List>
     </>
   );
 }

@@ -1,6 +1,5 @@
 import {accountSchema} from '../../../../rules/schemas/accounts.js';
-import {Button, Field, SaveFooter, Screen} from '../../../components';
-import {useForm} from '../../../src/hooks/useForm';
+import {Button, Field, SaveFooter, Screen, useForm} from '../../../components';
 import {useRemoteWrite} from '../../../src/hooks/useRemote';
 import {ActivationCode} from './ActivationCode';
 import {RoleField} from './RoleField';

@@ -1,8 +1,7 @@
 import {exerciseSchema} from '../../../../rules/schemas/catalogue.js';
 import {weightStep} from '../../../../rules/units.js';
 import {EQUIPMENT_NAMES, MUSCLE_NAMES} from '../../../../rules/vocabulary.js';
-import {ChipsField, Field, List, ListRow, showMenu} from '../../../components';
-import {useForm} from '../../../src/hooks/useForm';
+import {ChipsField, Field, List, ListRow, showMenu, useForm} from '../../../components';
 import {useRemoteWrite} from '../../../src/hooks/useRemote';
 import {useAccountState} from '../../../src/store/AccountContext';
 import {selectExercises, selectUnits} from '../../../src/store/selectors';

@@ -1,7 +1,6 @@
 import {machineSchema} from '../../../../rules/schemas/catalogue.js';
 import {readNumber} from '../../../../rules/setValues.js';
-import {Field, PhotoField} from '../../../components';
-import {useForm} from '../../../src/hooks/useForm';
+import {Field, PhotoField, useForm} from '../../../components';
 import {useRemoteWrite} from '../../../src/hooks/useRemote';
 import {useAccountState} from '../../../src/store/AccountContext';
 import {EntryForm} from './EntryForm';

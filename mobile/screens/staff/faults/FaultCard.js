@@ -22,8 +22,7 @@ import {dayText, timeText} from '../../../src/text/dates';
 import {dotted} from '../../../src/text/training';
 
 function Report({report: {reporterName, category, note, photoKey, createdAt}}) {
-  const name = reporterName ?? 'A former member';
-  const title = `Photo from ${name}`;
+  const title = `Photo from ${reporterName}`;
   const showPhoto = () => showSheet({title, content: <Photo photoKey={photoKey} label={title} />});
   return (
     <Row>
@@ -31,7 +30,7 @@ function Report({report: {reporterName, category, note, photoKey, createdAt}}) {
         <Text>{note || FAULT_CATEGORY_NAMES[category] || '+1 me too'}</Text>
         <Text variant="detail">
           {dotted(
-            name,
+            reporterName,
             note && FAULT_CATEGORY_NAMES[category],
             `${dayText(createdAt)}, ${timeText(createdAt)}`,
           )}

@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {confirm} from '../../components';
+import {confirm} from './dialogs';
 
 const DISCARD = {
   title: 'Discard what you entered?',
