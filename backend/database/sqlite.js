@@ -11,6 +11,10 @@ function openFile(file) {
   const sqlite = new Database(file);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
+  // What a person deletes must not linger in the file's free pages.
+  sqlite.pragma('secure_delete = ON');
+  // Savepoints would otherwise spill to a temporary file, which no recovery needs.
+  sqlite.pragma('temp_store = MEMORY');
   const statements = new LRUCache({
     max: 500,
     memoMethod(text) {

@@ -50,6 +50,7 @@ create table "users" (
   unique ("gymId", "email")
 );
 create index "usersByName" on "users" ("gymId", "searchKey", "id");
+create index "usersByRole" on "users" ("gymId", "role");
 
 create table "signIns" (
   "keyHash" text primary key,

@@ -60,30 +60,13 @@ function predatesWipe(member, {wipes, sentAt, finishedAt}, now) {
   return Date.parse(finishedAt) + phoneIsBehindMs <= Date.parse(member.wipedAt);
 }
 
-// Set ids stay out of the fingerprint, since the server makes those that a sender leaves out.
-function contentOf({
-  clientId,
-  revision,
-  planDayId,
-  label,
-  note,
-  startedAt,
-  finishedAt,
-  targets,
-  sets,
-}) {
-  return {
-    clientId,
-    revision,
-    planDayId,
-    label,
-    note,
-    startedAt,
-    finishedAt,
-    targets,
-    sets: sets.map(set => ({...set, id: undefined, weightKg: toKg(set.weightKg, 'kg')})),
-  };
-}
+// What makes two copies the same. Set ids stay out, since the server makes any that are missing.
+const contentOf = copy => ({
+  ...copy,
+  wipes: undefined,
+  sentAt: undefined,
+  sets: copy.sets.map(set => ({...set, id: undefined, weightKg: toKg(set.weightKg, 'kg')})),
+});
 
 /** Takes a workout or a correction of one. → the reply, as JSON text */
 export async function saveSession(trx, actor, copy, now) {
