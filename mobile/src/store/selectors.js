@@ -37,7 +37,7 @@ export const selectNotes = createSelector(
     ),
 );
 
-const selectQueuedSessions = queuedOf('session', 'sessionDeletion');
+export const selectQueuedSessions = queuedOf('session', 'sessionDeletion');
 
 /** The outbox item that a session is waiting behind, if any. */
 export const selectQueuedSession = (state, clientId) =>
