@@ -14,6 +14,7 @@ import {SearchField} from './Field';
 import {Glyph} from './Glyph';
 import {Column} from './Layout';
 import {ListRow} from './List';
+import {Pill} from './Pill';
 import {closeSheet, showSheet} from './sheet';
 
 const selectSearch = createSelector(
@@ -30,7 +31,7 @@ const selectSearch = createSelector(
   },
 );
 
-const Choice = memo(function Choice({exercise, checked, onPress}) {
+const Choice = memo(function Choice({exercise, checked, isSuggested, onPress}) {
   const several = checked !== undefined;
   const box = (
     <Glyph name={checked ? 'check-circle' : 'circle-outline'} tone={checked ? 'action' : 'muted'} />
@@ -42,7 +43,7 @@ const Choice = memo(function Choice({exercise, checked, onPress}) {
       label={exercise.name}
       title={exercise.name}
       detail={exercise.detail}
-      right={several ? box : null}
+      right={several ? box : isSuggested && <Pill tone="success" text="Suggested" />}
       onPress={() => onPress(exercise.id)}
     />
   );
@@ -96,6 +97,7 @@ function ExercisePicker({several, suggestedIds = [], muscles = MUSCLES, onPick})
         renderItem={({item}) => (
           <Choice
             exercise={item}
+            isSuggested={suggestedIds.includes(item.id)}
             checked={several && chosen.includes(item.id)}
             onPress={several ? toggle : finish}
           />
