@@ -11,7 +11,8 @@ import {useCallback} from 'react';
 import {useAccount} from '../store/AccountContext';
 
 // The client's own errors say when the connection is missing, so nothing waits or retries here.
-const AT_ONCE = {networkMode: 'always', retry: false};
+// Answers stay in memory until sign-out, so a screen shows its last one while it asks again.
+const AT_ONCE = {networkMode: 'always', retry: false, gcTime: Infinity};
 
 export const createQueryClient = () =>
   new QueryClient({defaultOptions: {queries: AT_ONCE, mutations: AT_ONCE}});

@@ -1,12 +1,19 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useReducer} from 'react';
 
 /** The time in ms, renewed whenever a whole number of seconds lies between it and `anchor`. */
 export function useSeconds(anchor) {
-  const [ticks, setTicks] = useState(0);
+  const [, redraw] = useReducer(count => count + 1, 0);
   useEffect(() => {
-    const untilNext = (((anchor - Date.now()) % 1000) + 1000) % 1000 || 1000;
-    const timer = setTimeout(() => setTicks(ticks + 1), untilNext);
+    let timer;
+    function wait() {
+      const untilNext = (((anchor - Date.now()) % 1000) + 1000) % 1000 || 1000;
+      timer = setTimeout(() => {
+        redraw();
+        wait();
+      }, untilNext);
+    }
+    wait();
     return () => clearTimeout(timer);
-  }, [anchor, ticks]);
+  }, [anchor]);
   return Date.now();
 }

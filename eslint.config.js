@@ -1,0 +1,127 @@
+import js from '@eslint/js';
+import reactNative from '@react-native/eslint-config/flat';
+import globals from 'globals';
+
+const APP = ['mobile/**/*.js', 'tests/{doubles,acceptance,app,simulation}/**/*.js'];
+const JEST = ['mobile/__tests__/**', 'tests/{doubles,support,acceptance,app,simulation}/**'];
+const ON_THE_PHONE = [
+  'rules/**/*.js',
+  'mobile/{components,navigation,screens,src}/**/*.js',
+  'mobile/App.js',
+];
+const IN_A_BROWSER = [
+  '**/*.web.js',
+  'mobile/web/**',
+  'backend/pages/assets/**',
+  'tests/browser/**',
+  'bench/app/**',
+];
+
+const DEVICE_LIBRARIES = {
+  regex:
+    '^(@notifee|@sayem314|@react-native-(async-storage|community|vector-icons)|react-native-(mmkv|keychain|webview|share|image-picker|vision-camera))',
+  message: 'Device libraries are used through mobile/src/device.',
+};
+
+/** Imports run one way: these files may not import from those folders. */
+const layer = (files, folders, ...patterns) => ({
+  files,
+  ignores: ['**/test/**'],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {regex: `^\\..*/(${folders.join('|')})(/|$)`, message: 'Imports run one way.'},
+          ...patterns,
+        ],
+      },
+    ],
+  },
+});
+
+const OUTSIDE_THE_APP = ['backend', 'tests', 'bench'];
+const VIEWS = ['components', 'screens', 'navigation'];
+const notOnHermes = names =>
+  names.map(name => ({...name, message: 'React Native does not have this.'}));
+
+export default [
+  {ignores: ['backend/public', 'mobile/android', 'mobile/ios', 'test-results']},
+  js.configs.recommended,
+  {
+    ignores: ['mobile/{components,navigation,screens,src}/**', 'rules/*.js'],
+    languageOptions: {globals: globals.node},
+  },
+  ...reactNative
+    .filter(config => !config.files?.every(pattern => /\.tsx?$/.test(pattern)))
+    .map(config => ({...config, files: APP, ignores: []})),
+  {
+    files: APP,
+    languageOptions: {
+      parserOptions: {requireConfigFile: false, babelOptions: {parserOpts: {plugins: ['jsx']}}},
+    },
+    rules: {
+      // There is no Flow here, and these two crash on ESLint 9.
+      'ft-flow/define-flow-type': 'off',
+      'ft-flow/use-flow-type': 'off',
+      'react/react-in-jsx-scope': 'off',
+    },
+  },
+  {
+    rules: {
+      'no-unused-vars': ['error', {ignoreRestSiblings: true}],
+      curly: 'error',
+      eqeqeq: 'error',
+    },
+  },
+  {files: JEST, languageOptions: {globals: globals.jest}},
+  {files: IN_A_BROWSER, languageOptions: {globals: globals.browser}},
+  {
+    files: ON_THE_PHONE,
+    ignores: ['rules/test/**', '**/*.web.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...notOnHermes(
+          [
+            'crypto',
+            'structuredClone',
+            'URL',
+            'URLSearchParams',
+            'document',
+            'window',
+            'localStorage',
+          ].map(name => ({name})),
+        ),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...notOnHermes([
+          {property: 'toSorted'},
+          {object: 'Object', property: 'groupBy'},
+          {object: 'Map', property: 'groupBy'},
+          {object: 'Intl', property: 'RelativeTimeFormat'},
+          {object: 'Intl', property: 'PluralRules'},
+        ]),
+      ],
+    },
+  },
+  layer(['rules/**'], ['mobile', ...OUTSIDE_THE_APP], {
+    regex: '^(?!\\.|zod$)',
+    message: 'Rules do no I/O.',
+  }),
+  layer(['backend/**'], ['mobile', 'tests', 'test', 'bench']),
+  layer(['mobile/App.js', 'mobile/navigation/**'], OUTSIDE_THE_APP, DEVICE_LIBRARIES),
+  layer(['mobile/screens/**'], [...OUTSIDE_THE_APP, 'navigation'], DEVICE_LIBRARIES),
+  layer(['mobile/components/**'], [...OUTSIDE_THE_APP, 'navigation', 'screens'], DEVICE_LIBRARIES),
+  layer(['mobile/src/**'], [...OUTSIDE_THE_APP, ...VIEWS], DEVICE_LIBRARIES),
+  layer(
+    ['mobile/src/api/**'],
+    [...OUTSIDE_THE_APP, ...VIEWS, 'store', 'sync', 'auth', 'hooks'],
+    DEVICE_LIBRARIES,
+  ),
+  layer(
+    ['mobile/src/device/**'],
+    [...OUTSIDE_THE_APP, ...VIEWS, 'store', 'sync', 'auth', 'hooks', 'api'],
+  ),
+];

@@ -1,0 +1,32 @@
+// The real backend on a fresh database, in a process of its own. Its parent asks it for gyms and
+// accounts, which takes far less time than a command for each.
+import {buildApp} from '../../backend/app.js';
+import {freshDatabase} from '../../backend/test/support/database.js';
+import {addGym} from '../../backend/test/support/server.js';
+import {PASSWORD, activate} from '../../backend/test/support/signIn.js';
+
+const {config, drop} = await freshDatabase();
+const app = await buildApp(config);
+const address = await app.listen({host: '127.0.0.1', port: 0});
+const gyms = new Map();
+
+const CALLS = {
+  async addGym(details) {
+    const gym = await addGym(app, details);
+    gyms.set(gym.id, gym);
+    return {id: gym.id, name: gym.name, adminToken: gym.admin.token};
+  },
+  async addPerson({gymId, role, name}) {
+    const person = await gyms.get(gymId).addPerson(role, name);
+    const {user, accessToken} = await activate(app, person);
+    return {...user, password: PASSWORD, token: accessToken};
+  },
+};
+
+process.on('message', async ({call, argument}) => process.send(await CALLS[call](argument)));
+process.once('disconnect', async () => {
+  app.server.closeAllConnections();
+  await app.close();
+  await drop();
+});
+process.send(address);
