@@ -24,8 +24,8 @@ test('2. a rest of 90 s shows 1:30 and vibrates at 0:10 and at 0:00', async () =
   await press('Start workout');
 
   jest.useFakeTimers();
-  const tickedAt = Date.now();
   await press('Log set 1');
+  const tickedAt = Date.now();
   expect(shows('1:30')).toBe(true);
 
   await act(() => jest.advanceTimersByTime(79_000));

@@ -1,2 +1,1 @@
-/* global document, window */
 document.getElementById('print').addEventListener('click', () => window.print());

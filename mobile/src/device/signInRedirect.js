@@ -8,6 +8,7 @@ export function readSignInRedirect(url) {
   if (!url.startsWith(`${backendUrl}/auth/done?`)) {
     return null;
   }
+  // eslint-disable-next-line no-restricted-globals -- an http(s) address, and no value holds "="
   const {searchParams} = new URL(url);
   return {code: searchParams.get('code'), state: searchParams.get('state')};
 }

@@ -41,10 +41,10 @@ export function TrendChart({points, title, unit}) {
     return (
       <LineChart
         data={data}
-        width={plotWidth + 2 * INSET}
+        width={plotWidth + INSET}
         height={HEIGHT}
         initialSpacing={INSET}
-        endSpacing={0}
+        endSpacing={INSET}
         disableScroll
         maxValue={ticks[ticks.length - 1] - ticks[0]}
         noOfSections={ticks.length - 1}

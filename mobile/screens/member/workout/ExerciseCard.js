@@ -44,7 +44,7 @@ const TableHeading = memo(function TableHeading({units, isHelp}) {
     tick: '',
   };
   return (
-    <Row gap={6} aria-hidden>
+    <Row gap={6} aria-hidden style={columns.heading}>
       {Object.entries(cells).map(([column, text]) => (
         <View key={column} style={columns[column]}>
           <Text variant="caps" centered={column !== 'last'} maxFontSizeMultiplier={1.2}>
