@@ -11,7 +11,13 @@ import {createTraining} from './training';
  * Everything that belongs to one signed-in person on this phone. It is handed its storage, API and
  * clock, so nothing of one person's can reach another's, and tests can run several phones.
  */
-export async function openAccount({user, api, durableStore, settingsStore, clock = Date.now}) {
+export async function openAccount({
+  user,
+  api,
+  durableStore,
+  settingsStore,
+  clock = () => Date.now(),
+}) {
   const store = createStore(() => ({...EMPTY_CACHE, me: user, online: true}));
   const disk = openDisk(durableStore);
   const cache = createCache({store, disk, settingsStore});
