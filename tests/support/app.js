@@ -27,7 +27,10 @@ export async function control(name) {
 
 async function fire(name, ...event) {
   const element = await control(name);
-  await act(() => library.fireEvent(element, ...event));
+  // A handler may wait for the answer to a question, so its promise is not awaited.
+  await act(() => {
+    library.fireEvent(element, ...event);
+  });
 }
 
 export async function press(...names) {
@@ -65,6 +68,7 @@ export const setClock = now =>
 
 export async function launch() {
   library = require('@testing-library/react-native/pure');
+  expect.extend(require('@testing-library/react-native/matchers'));
   require('../../mobile/src/device/polyfills');
   const {createElement} = require('react');
   const {App} = require('../../mobile/App');
@@ -86,13 +90,18 @@ export async function restart() {
   await launch();
 }
 
-/** From the gym picker, through the backend's own page, to Today. */
-export async function signIn({gymName, email, password, displayName}) {
+/** From the gym picker, through the backend's own page. */
+export async function submitSignIn({gymName, email, password}) {
   await type('Gym name', gymName);
   await press(gymName);
   await eventually(() => expect(phone.page?.text).toContain(gymName));
   await act(() => phone.page.submit({email, password}));
-  await see(`Hi, ${displayName.split(' ')[0]}`);
+}
+
+/** All the way to Today. */
+export async function signIn(person) {
+  await submitSignIn(person);
+  await see(`Hi, ${person.displayName.split(' ')[0]}`);
 }
 
 /** Opens the app on a new phone and signs in. The phone has no biometrics unless `settings` say so. */

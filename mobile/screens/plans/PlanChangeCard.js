@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {Button, Card, Column, Row, Text} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {Button, Card, Column, Text} from '../../components';
 import {dayText} from '../../src/text/dates';
 import {dotted} from '../../src/text/training';
 import {ChangeList} from './ChangeList';
@@ -37,7 +37,7 @@ export function PlanChangeCard({change, heading, byline, children, style, ...car
           </Text>
         )}
         {hasLinks && (
-          <Row wrap style={styles.links}>
+          <View style={styles.links}>
             {hasMore && (
               <Button
                 kind="link"
@@ -46,7 +46,7 @@ export function PlanChangeCard({change, heading, byline, children, style, ...car
               />
             )}
             {children}
-          </Row>
+          </View>
         )}
       </Column>
     </Card>
@@ -55,5 +55,5 @@ export function PlanChangeCard({change, heading, byline, children, style, ...car
 
 const styles = StyleSheet.create({
   overLinks: {paddingBottom: 4},
-  links: {columnGap: 20, rowGap: 0},
+  links: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 20},
 });

@@ -1,6 +1,6 @@
 import {newPlan} from '../../../rules/planEdits.js';
 import {PLAN_STATUS_NAMES} from '../../../rules/vocabulary.js';
-import {List, ListRow, Pill, Text} from '../../components';
+import {Glyph, List, ListRow, Pill, Row, Text} from '../../components';
 import {newId} from '../../src/device/ids';
 import {dayText} from '../../src/text/dates';
 import {planSummary} from '../../src/text/plans';
@@ -28,7 +28,12 @@ export function PlanList({memberId, plans, onOpen, empty}) {
         key={plan.id}
         title={plan.name}
         detail={dotted(planSummary(plan), plan.source === 'self' && 'self-built')}
-        right={<Pill tone={TONES[status]} text={PLAN_STATUS_NAMES[status]} />}
+        right={
+          <Row gap={2}>
+            <Pill tone={TONES[status]} text={PLAN_STATUS_NAMES[status]} />
+            <Glyph name="chevron-right" tone="muted" />
+          </Row>
+        }
         onPress={() => onOpen(isReused ? newPlan(plan, memberId, newId) : plan)}>
         {isUnsaved && (
           <Text variant="pill" tone="warning">

@@ -26,7 +26,8 @@ const askWhichToKeep = ({conflicts, withMine, withTheirs, who}) =>
 
 async function join(base, mine, current) {
   const {plan, conflicts, passedOver} = mergePlans(base, mine, current);
-  const who = current.lastChange?.byName ?? 'Someone else';
+  const {lastChange, version} = current;
+  const who = lastChange?.version === version ? lastChange.byName : 'Someone else';
   return conflicts.length === 0
     ? plan
     : askWhichToKeep({conflicts, withMine: plan, withTheirs: passedOver, who});

@@ -1,4 +1,4 @@
-import {Fragment, useRef} from 'react';
+import {Fragment, useLayoutEffect, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Row, Screen, Text} from '../../components';
 import {useAccountState} from '../../src/store/AccountContext';
@@ -6,6 +6,38 @@ import {dayText} from '../../src/text/dates';
 import {themedStyles} from '../../src/theme';
 import {Message} from './Message';
 import {StatusPill} from './StatusPill';
+
+const NEAR_END = 40;
+
+/** Props that keep a ScrollView at its end, unless the reader has scrolled up since `count` grew. */
+function useFollowingEnd(count) {
+  const ref = useRef(null);
+  const isFollowing = useRef(true);
+  useLayoutEffect(() => {
+    isFollowing.current = true;
+  }, [count]);
+  const follow = () => isFollowing.current && ref.current?.scrollToEnd({animated: false});
+  return {
+    ref,
+    onLayout: follow,
+    onContentSizeChange: follow,
+    scrollEventThrottle: 100,
+    onScroll({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) {
+      isFollowing.current =
+        contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END;
+    },
+  };
+}
+
+function footnoteOf({status, reply, queued}, asStaff) {
+  if (queued) {
+    return null;
+  }
+  if (status === 'done') {
+    return asStaff ? 'Marked done' : 'Your coach marked this done. Write again to reopen it.';
+  }
+  return !asStaff && !reply && 'Sent. Your coach will answer here.';
+}
 
 function DaySeparator({text}) {
   const styles = useStyles();
@@ -22,8 +54,8 @@ function DaySeparator({text}) {
 export function Conversation({request, title, asStaff, context, composer, onViewPlan, children}) {
   const styles = useStyles();
   const myId = useAccountState(state => state.me.id);
-  const scroller = useRef(null);
-  const showLatest = () => scroller.current?.scrollToEnd({animated: false});
+  const following = useFollowingEnd(request.messages.length + (children ? 1 : 0));
+  const footnote = footnoteOf(request, asStaff);
   const days = request.messages.map(message => dayText(message.createdAt));
   return (
     <Screen
@@ -33,11 +65,9 @@ export function Conversation({request, title, asStaff, context, composer, onView
       dock={composer}>
       {context && <View style={styles.context}>{context}</View>}
       <ScrollView
-        ref={scroller}
+        {...following}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        onLayout={showLatest}
-        onContentSizeChange={showLatest}
         contentContainerStyle={styles.messages}>
         {request.messages.map((message, index) => (
           <Fragment key={message.clientId}>
@@ -51,9 +81,9 @@ export function Conversation({request, title, asStaff, context, composer, onView
           </Fragment>
         ))}
         {children}
-        {request.status === 'done' && !request.queued && (
+        {footnote && (
           <Text variant="detail" tone="muted" centered>
-            {asStaff ? 'Marked done' : 'Your coach marked this done. Write again to reopen it.'}
+            {footnote}
           </Text>
         )}
       </ScrollView>

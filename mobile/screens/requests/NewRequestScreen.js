@@ -105,6 +105,10 @@ export function NewRequestScreen({navigation, route}) {
   }
 
   function send() {
+    // A second tap can land while the screen slides away.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const standard = wantsPlan && goal ? `I would like a plan. My goal: ${GOAL_NAMES[goal]}.` : '';
     const text = messageTextSchema.safeParse(request.message.trim() || standard);
     if (wantsPlan && !goal) {

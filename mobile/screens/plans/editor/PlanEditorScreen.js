@@ -10,9 +10,12 @@ import {planDraftKey} from '../planDrafts';
 import {saveMerging} from '../saveMerging';
 import {PlanEditor} from './PlanEditor';
 
-function savedText({status, name}, activate) {
+function savedText({status, name, version}, base, activate) {
   if (activate) {
     return `${name} is now active`;
+  }
+  if (version > base.version + 1) {
+    return 'Saved, together with the changes made meanwhile';
   }
   return status === 'draft' ? 'Draft saved' : 'Plan saved';
 }
@@ -63,7 +66,7 @@ export function PlanEditorScreen({navigation, route}) {
     setDraft({base, plan});
     const stored = await saving.mutateAsync(activate).catch(setError);
     if (stored) {
-      leave(savedText(stored, activate));
+      leave(savedText(stored, base, activate));
     }
   }
 

@@ -7,7 +7,7 @@ import {limitViolations} from '../../../../rules/planLimits.js';
 import {formatClock} from '../../../../rules/restTimer.js';
 import {MAX_REPS} from '../../../../rules/setValues.js';
 import {MAX_NOTE_LENGTH, MAX_REST_SEC, MAX_SETS_PER_ITEM} from '../../../../rules/sizeLimits.js';
-import {inUnits, stepWeight} from '../../../../rules/units.js';
+import {formatWeight, inUnits, stepWeight} from '../../../../rules/units.js';
 import {
   Button,
   Column,
@@ -23,6 +23,7 @@ import {useCatalogue} from '../../../src/hooks/useCatalogue';
 import {exerciseName} from '../../../src/text/plans';
 import {dotted, exerciseDetail} from '../../../src/text/training';
 import {Stepper} from './Stepper';
+import {useBestWeight} from './useBestWeight';
 
 const REST_STEP_SEC = 15;
 const REPS = {min: 1, max: MAX_REPS};
@@ -34,12 +35,14 @@ function limitErrors(item, limits, exercises) {
 }
 
 // Every keystroke reaches the plan at once, so closing the sheet or the app loses nothing.
-function ItemForm({day, opened, limits, actions, onChange}) {
+function ItemForm({memberId, day, opened, limits, actions, onChange}) {
   const {exercises, machines, units} = useCatalogue();
   const [typed, setTyped] = useState(() => itemAsTyped(opened, units));
   const {item, errors} = readItem(typed, opened, units);
   const shownErrors = {...limitErrors(item, limits, exercises), ...errors};
   const exercise = exercises.get(item.exerciseId);
+  const bestKg = useBestWeight(memberId, item.exerciseId);
+  const weightHint = item.targetWeightKg === 0 ? 'Bodyweight' : 'Optional';
   const following = day.items[day.items.indexOf(opened) + 1];
 
   const setter = name => value => {
@@ -55,7 +58,7 @@ function ItemForm({day, opened, limits, actions, onChange}) {
       <Column>
         <Stepper
           label={`Weight (${units})`}
-          hint={item.targetWeightKg === 0 ? 'Bodyweight' : 'Optional'}
+          hint={bestKg ? `Best: ${formatWeight(bestKg, units)}` : weightHint}
           inputMode="decimal"
           placeholder="–"
           stepped={way =>
@@ -114,6 +117,7 @@ export function adjustItem(editing, itemId) {
     title: exerciseName(catalogue.exercises, item.exerciseId),
     content: (
       <ItemForm
+        memberId={plan.memberId}
         day={day}
         opened={item}
         limits={limits}

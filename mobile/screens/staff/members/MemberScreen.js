@@ -23,6 +23,7 @@ import {dotted, recordText} from '../../../src/text/training';
 import {LimitsCard} from '../../plans/LimitsCard';
 import {PlanList} from '../../plans/PlanList';
 import {pickTemplate} from '../../plans/pickTemplate';
+import {MemberFlags} from './MemberFlags';
 import {RecentWorkouts} from './RecentWorkouts';
 
 const FIRST_SHOWN = 4;
@@ -96,7 +97,7 @@ export function MemberScreen({navigation, route}) {
     />
   );
   return (
-    <Screen title="Member" right={account} footer={assign}>
+    <Screen title={page.data?.member.displayName ?? 'Member'} right={account} footer={assign}>
       <Remote query={page}>
         {({member, limits, plans, sessions, records}) => (
           <>
@@ -104,10 +105,12 @@ export function MemberScreen({navigation, route}) {
               <Row gap={14}>
                 <Avatar name={member.displayName} size={52} />
                 <Fill>
-                  <Text variant="title">{member.displayName}</Text>
-                  <Text variant="detail">{`Goal: ${GOAL_NAMES[member.goal] ?? 'not set'}`}</Text>
+                  <Text variant="caps">Goal</Text>
+                  <Text variant="title">{GOAL_NAMES[member.goal] ?? 'Not set yet'}</Text>
+                  <Text variant="detail">{member.email}</Text>
                 </Fill>
               </Row>
+              <MemberFlags member={member} />
             </Card>
             <Section title="Plans">
               <PlanList

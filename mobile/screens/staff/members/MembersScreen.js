@@ -1,8 +1,6 @@
 import {keepPreviousData} from '@tanstack/react-query';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {ROLE_NAMES, isStaff} from '../../../../rules/vocabulary.js';
-import {DAY_MS} from '../../../../rules/weeks.js';
 import {
   Avatar,
   Card,
@@ -12,7 +10,6 @@ import {
   Glyph,
   IconButton,
   PagedList,
-  Pill,
   Row,
   Screen,
   SearchField,
@@ -22,8 +19,8 @@ import {usePaged} from '../../../src/hooks/useRemote';
 import {useAccountState} from '../../../src/store/AccountContext';
 import {dayText} from '../../../src/text/dates';
 import {dotted} from '../../../src/text/training';
+import {IDLE_DAYS, MemberFlags} from './MemberFlags';
 
-const IDLE_DAYS = 14;
 const FILTERS = {
   all: 'All',
   no_plan: 'No plan',
@@ -31,24 +28,8 @@ const FILTERS = {
   idle: `Away ${IDLE_DAYS} days`,
 };
 
-function flagsOf({role, active, activated, planName, hasOpenRequest, lastTrainedAt}) {
-  if (!active) {
-    return [{tone: 'secondary', text: 'Deactivated'}];
-  }
-  const daysAway = Math.floor((Date.now() - Date.parse(lastTrainedAt)) / DAY_MS);
-  const staff = isStaff(role);
-  return [
-    staff && {tone: 'secondary', text: ROLE_NAMES[role]},
-    !activated && {tone: 'secondary', text: 'Not signed in yet'},
-    hasOpenRequest && {tone: 'link', text: 'Open request'},
-    !staff && !planName && {tone: 'warning', text: 'No plan'},
-    !staff && daysAway >= IDLE_DAYS && {tone: 'warning', text: `Away ${daysAway} days`},
-  ].filter(Boolean);
-}
-
 function MemberCard({member, onPress}) {
   const {displayName, planName, lastTrainedAt} = member;
-  const flags = flagsOf(member);
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row gap={12}>
@@ -58,16 +39,10 @@ function MemberCard({member, onPress}) {
           <Text variant="detail">
             {dotted(
               planName,
-              lastTrainedAt ? `Last workout: ${dayText(lastTrainedAt)}` : 'No workouts yet',
+              lastTrainedAt ? `Trained: ${dayText(lastTrainedAt)}` : 'No workouts yet',
             )}
           </Text>
-          {flags.length > 0 && (
-            <Row wrap gap={6} style={styles.flags}>
-              {flags.map(flag => (
-                <Pill key={flag.text} {...flag} />
-              ))}
-            </Row>
-          )}
+          <MemberFlags member={member} />
         </Fill>
         <Glyph name="chevron-right" tone="muted" />
       </Row>
@@ -123,4 +98,4 @@ export function MembersScreen({navigation}) {
   );
 }
 
-const styles = StyleSheet.create({card: {padding: 14, paddingRight: 8}, flags: {marginTop: 4}});
+const styles = StyleSheet.create({card: {padding: 14, paddingRight: 8}});

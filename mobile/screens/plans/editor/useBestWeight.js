@@ -1,0 +1,17 @@
+import {useQuery} from '@tanstack/react-query';
+import {useAccount, useAccountState} from '../../../src/store/AccountContext';
+import {selectRecords} from '../../../src/store/selectors';
+
+/** The most that a member has lifted in an exercise, in kg, as a guide to its target. */
+export function useBestWeight(memberId, exerciseId) {
+  const {api} = useAccount();
+  const own = useAccountState(state => (state.me.id === memberId ? selectRecords(state) : null));
+  const page = useQuery({
+    queryKey: ['member', memberId],
+    queryFn: () => api.members.get(memberId),
+    enabled: !own,
+    staleTime: Infinity,
+  });
+  const records = own ?? page.data?.records ?? [];
+  return records.find(each => each.exerciseId === exerciseId && each.kind === 'max_weight')?.value;
+}

@@ -1,0 +1,37 @@
+import {StyleSheet} from 'react-native';
+import {ROLE_NAMES, isStaff} from '../../../../rules/vocabulary.js';
+import {DAY_MS} from '../../../../rules/weeks.js';
+import {Pill, Row} from '../../../components';
+
+export const IDLE_DAYS = 14;
+
+function flagsOf({role, active, activated, planName, hasOpenRequest, lastTrainedAt}) {
+  if (!active) {
+    return [{tone: 'secondary', text: 'Deactivated'}];
+  }
+  const daysAway = Math.floor((Date.now() - Date.parse(lastTrainedAt)) / DAY_MS);
+  const staff = isStaff(role);
+  return [
+    staff && {tone: 'secondary', text: ROLE_NAMES[role]},
+    !activated && {tone: 'secondary', text: 'Not signed in yet'},
+    hasOpenRequest && {tone: 'link', text: 'Open request'},
+    !staff && !planName && {tone: 'warning', text: 'No plan'},
+    !staff && daysAway >= IDLE_DAYS && {tone: 'warning', text: `Away ${daysAway} days`},
+  ].filter(Boolean);
+}
+
+/** What about a member needs a coach's attention. */
+export function MemberFlags({member}) {
+  const flags = flagsOf(member);
+  return (
+    flags.length > 0 && (
+      <Row wrap gap={6} style={styles.flags}>
+        {flags.map(flag => (
+          <Pill key={flag.text} {...flag} />
+        ))}
+      </Row>
+    )
+  );
+}
+
+const styles = StyleSheet.create({flags: {marginTop: 4}});

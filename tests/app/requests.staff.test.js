@@ -1,0 +1,189 @@
+import {putPlan, saying, withFirstItem} from '../../backend/test/support/bodies.js';
+import {phone} from '../doubles/phone';
+import {
+  eventually,
+  gone,
+  openAs,
+  press,
+  restart,
+  screen,
+  see,
+  setOnline,
+  type,
+  valueOf,
+  withBackend,
+} from '../support/app';
+import {
+  activePlanOf,
+  askAboutFirstItem,
+  loseAnswerTo,
+  messagesOf,
+  openRequestOf,
+  threadOf,
+} from '../support/plans';
+import {assignPlan, logWorkout} from '../support/training';
+
+const backend = withBackend();
+let gym, member, coach, plan, request;
+
+beforeEach(async () => {
+  gym = await backend.addGym();
+  member = await gym.addMember();
+  coach = await gym.addCoach();
+  plan = await assignPlan(gym, member, {
+    'Day A': [['Shoulder press', {targetWeightKg: 30}], ['Seated row']],
+  });
+  request = await askAboutFirstItem(member, plan, 'My shoulder pinches');
+});
+
+async function openThread() {
+  await openAs(coach);
+  await openRequestOf(member);
+}
+
+async function swap() {
+  await press('Swap', 'Lateral raise');
+  await type('Weight (kg)', '6');
+  await press('Done');
+}
+
+async function send() {
+  await press('Send');
+  await gone(/^Goes with your reply/);
+  await see(/^You · /);
+}
+
+const firstItem = async () => (await activePlanOf(member)).days[0].items[0];
+
+test('the coach sees the goal, the plan item and the last sets, and none of it is stored', async () => {
+  await member.patch('/me', {goal: 'muscle'});
+  await logWorkout(gym, member, [
+    ['Shoulder press', 30, 8],
+    ['Shoulder press', 30, 6],
+  ]);
+  await openThread();
+
+  await see('3 × 8–10 · 30 kg · rest 1:30');
+  await see('Last time: 30 kg × 8, 6');
+  await see('Goal: Build muscle');
+  await eventually(async () => expect((await coach.sync()).inbox).toMatchObject([{unread: 0}]));
+  const stored = [...phone.mmkv.values(), ...phone.asyncStorage.values()].flatMap(store => [
+    ...store.values(),
+  ]);
+  expect(stored.join()).toContain('Chris Test');
+  expect(stored.join()).not.toMatch(/My shoulder pinches|Mia Test/);
+});
+
+test('a swap waits in the reply, through a failed send and a restart, and is saved with it', async () => {
+  await openThread();
+  await swap();
+  await type('Message', 'Try this');
+  await setOnline(false);
+  await press('Send');
+  await see(/No connection to your gym/);
+  expect(await activePlanOf(member)).toEqual(plan);
+
+  await setOnline(true);
+  await restart();
+  await openRequestOf(member);
+  expect(await valueOf('Message')).toBe('Try this');
+  await send();
+
+  await see('Shoulder press → Lateral raise');
+  expect(await firstItem()).toMatchObject({
+    id: request.planItemId,
+    exerciseId: gym.exerciseId('Lateral raise'),
+    targetWeightKg: 6,
+  });
+  expect(await messagesOf(member)).toEqual(['My shoulder pinches', 'Try this']);
+});
+
+test('a reply whose answer was lost is stored once, however often it is sent', async () => {
+  await openThread();
+  await swap();
+  loseAnswerTo(/\/reply$/);
+  await press('Send');
+  await see(/No connection to your gym/);
+  phone.online = true;
+  await send();
+
+  expect(await messagesOf(member)).toEqual(['My shoulder pinches', 'I have changed your plan.']);
+  expect((await activePlanOf(member)).version).toBe(plan.version + 1);
+});
+
+test("neither reply nor change is saved until a clash with another coach's edit is settled", async () => {
+  await openThread();
+  await press('Adjust', 'Lower Weight (kg)', 'Done');
+  await putPlan(gym.admin, withFirstItem(plan, {targetWeightKg: 20, sets: 2}));
+  await press('Send');
+  await see('You both changed this');
+  await press('Close');
+  await gone('You both changed this');
+  expect(await messagesOf(member)).toHaveLength(1);
+
+  await eventually(() => expect(screen().getByLabelText('Send')).toBeEnabled());
+  await press('Send', 'Keep mine');
+  await see('Plan changed · Day A');
+  expect(await firstItem()).toMatchObject({targetWeightKg: 27.5, sets: 2});
+});
+
+test('changes from the full editor join those made in the thread', async () => {
+  await openThread();
+  await swap();
+  await press('Edit plan', 'Seated row', 'Remove', 'Continue to reply');
+  await send();
+
+  const {changes} = (await threadOf(member)).messages[1].planChange;
+  expect(changes.map(change => change.kind)).toEqual(['item_swapped', 'item_removed']);
+});
+
+test('a plan request is answered with a template', async () => {
+  member = await gym.addMember('Nia Test');
+  await member.post('/change-requests', saying('A plan, please', {goal: 'general'}));
+  await openThread();
+  await press('Assign plan', 'Their goal');
+  await send();
+
+  await see('New plan');
+  expect((await activePlanOf(member)).name).toBe('Full-body basics');
+  expect(await threadOf(member)).toMatchObject({
+    status: 'answered',
+    reply: 'Here is your new plan.',
+  });
+});
+
+test('the inbox lists the longest wait first, and a request that is done moves on', async () => {
+  await (await gym.addMember('Abe Test')).post('/change-requests', saying('Later'));
+  await openAs(coach);
+  await press('Staff, 2 unread', 'Requests');
+  await see('Open · 2');
+  expect(
+    screen()
+      .getAllByText(/^\w+ Test$/)
+      .map(name => name.props.children),
+  ).toEqual(['Mia Test', 'Abe Test']);
+
+  await press('Mia Test', 'Mark done');
+  await see('Open · 1');
+  await gone('Mia Test');
+  await press('Done');
+  await see('Mia Test');
+});
+
+test("a member's follow-up shows in the coach's open thread", async () => {
+  await openThread();
+  await see('My shoulder pinches');
+  await member.post(`/change-requests/${request.id}/messages`, saying('Only at the top'));
+  await see('Only at the top');
+});
+
+test('in their own request, a coach writes as the member', async () => {
+  await coach.post('/change-requests', saying('A plan for me too', {goal: 'strength'}));
+  await openAs(coach);
+  await press('My requests', 'Plan request');
+  await type('Message', 'Two days');
+  await press('Send');
+  await gone('Waiting to send');
+
+  expect(await threadOf(coach)).toMatchObject({status: 'open', messages: [{}, {fromStaff: false}]});
+});
