@@ -12,9 +12,10 @@ export function TopBar({title, right, backIcon = 'chevron-left', backLabel = 'Ba
   const {key} = useRoute();
   const isFirst = useNavigationState(state => state.routes[0].key === key);
   const {top} = useSafeAreaInsets();
+  const side = [styles.side, !right && styles.narrow];
   return (
     <View style={[styles.bar, {paddingTop: top}]}>
-      <View style={styles.side}>
+      <View style={side}>
         {!isFirst && <IconButton icon={backIcon} label={backLabel} onPress={navigation.goBack} />}
       </View>
       <Text
@@ -25,7 +26,7 @@ export function TopBar({title, right, backIcon = 'chevron-left', backLabel = 'Ba
         style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[side, styles.right]}>{right}</View>
     </View>
   );
 }
@@ -40,6 +41,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   side: {flexGrow: 1, flexBasis: TOUCH * 2, height: 56, flexDirection: 'row', alignItems: 'center'},
+  narrow: {flexBasis: TOUCH},
   right: {justifyContent: 'flex-end', paddingRight: 6},
   title: {flexShrink: 1},
 }));
