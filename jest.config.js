@@ -12,7 +12,6 @@ const UNCOMPILED = [
   '@sayem314',
   '@scure',
   'gifted-charts-core',
-  'immer',
   'react-error-boundary',
   'uuid',
 ];
