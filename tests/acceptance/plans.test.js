@@ -42,7 +42,7 @@ test('7. with self-build off, the plan builder is not offered', async () => {
   await see('Start workout');
   expect(shows('Plan builder')).toBe(false);
   await press('View plan');
-  await see('Your goal');
+  await see('Set your goal');
   expect(shows('Plan builder')).toBe(false);
 });
 

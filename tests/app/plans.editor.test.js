@@ -199,6 +199,19 @@ describe('two coaches at once', () => {
     ]);
   });
 
+  test.each([
+    ['Keep mine', 1],
+    ['Use theirs', 2],
+  ])('an exercise that I removed and they changed follows "%s"', async (choice, count) => {
+    await openEditor();
+    await press('Chest press', 'Remove');
+    await putPlan(gym.admin, withFirstItem(plan, {sets: 5}));
+
+    await press('Save changes', choice);
+    await see(/^Saved, together/);
+    expect((await activePlanOf(member)).days[0].items).toHaveLength(count);
+  });
+
   test('an edit of a plan that was replaced meanwhile is not saved into the archive', async () => {
     await openEditor();
     await adjust('Chest press', 'Sets', '5');

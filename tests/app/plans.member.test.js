@@ -102,7 +102,7 @@ describe('a plan that changes', () => {
     await press('3 × 8–10 · 55 kg · rest 1:30');
     await see(gym.exercise('Chest press').steps[0]);
 
-    await press('Close', 'Your goal', 'Lose fat');
+    await press('Close', 'Set your goal', 'Lose fat');
     await setOnline(true);
     await eventually(async () => expect((await member.sync()).me.goal).toBe('fat_loss'));
   });
@@ -150,7 +150,7 @@ test('Members finds who has no plan, who is waiting and who is away', async () =
   await askAboutFirstItem(away, plan, 'I am back');
   await openAs(await gym.addCoach());
   await press(/^Staff/, 'Members');
-  await see('Away 20 days');
+  await see('Away 14+ days');
 
   await press('No plan');
   await gone('Zoë Away');

@@ -49,7 +49,7 @@ async function swap() {
 
 async function send() {
   await press('Send');
-  await gone(/^Goes with your reply/);
+  await gone(/^With your reply/);
   await see(/^You · /);
 }
 

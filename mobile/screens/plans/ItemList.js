@@ -16,7 +16,7 @@ const numbered = items =>
   );
 
 /** A day's exercises. `rowOf(item, name)` gives each row's further props; children follow them. */
-export function ItemList({items, rowOf, violations = [], children}) {
+export function ItemList({items, rowOf, namesOnly, violations = [], children}) {
   const styles = useStyles();
   const {exercises, units} = useCatalogue();
   return (
@@ -37,14 +37,16 @@ export function ItemList({items, rowOf, violations = [], children}) {
             key={item.id}
             left={badge}
             title={name}
-            detail={itemText(item, units)}
+            detail={!namesOnly && itemText(item, units)}
             {...rowOf(item, name)}>
             {remarks !== '' && (
               <Text variant="pill" tone={isRetired ? 'warning' : 'link'}>
                 {remarks}
               </Text>
             )}
-            {item.note ? <Text variant="detail" tone="muted">{`“${item.note}”`}</Text> : null}
+            {item.note && !namesOnly ? (
+              <Text variant="detail" tone="muted">{`“${item.note}”`}</Text>
+            ) : null}
             {violations
               .filter(violation => violation.itemId === item.id)
               .map(({limit, message}) => (

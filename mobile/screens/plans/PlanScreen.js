@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {nextDay} from '../../../rules/nextDay.js';
 import {GOAL_NAMES} from '../../../rules/vocabulary.js';
 import {
@@ -8,6 +9,7 @@ import {
   List,
   ListRow,
   Pill,
+  Row,
   Screen,
   Text,
   closeSheet,
@@ -23,11 +25,10 @@ import {DayHeading} from './DayHeading';
 import {ItemList} from './ItemList';
 import {PlanChangeCard} from './PlanChangeCard';
 
-function Choices({navigation}) {
+function GoalLink() {
   const {outbox} = useAccount();
   const {goal} = useAccountState(selectMe);
-  const maySelfBuild = useAccountState(state => state.gym?.selfBuildEnabled);
-  const chooseGoal = () =>
+  const choose = () =>
     showMenu(
       'Your goal',
       Object.entries(GOAL_NAMES).map(([value, title]) => ({
@@ -36,23 +37,23 @@ function Choices({navigation}) {
         onPress: () => outbox.add('profile', {goal: value}),
       })),
     );
+  const title = goal ? `Your goal: ${GOAL_NAMES[goal]}` : 'Set your goal';
+  return <Button kind="link" icon="target" title={title} onPress={choose} />;
+}
+
+function BuilderLink({navigation}) {
+  const maySelfBuild = useAccountState(state => state.gym?.selfBuildEnabled);
   return (
-    <List>
-      <ListRow
-        icon="target"
-        title="Your goal"
-        detail={GOAL_NAMES[goal] ?? 'Not set yet'}
-        onPress={chooseGoal}
-      />
-      {maySelfBuild && (
+    maySelfBuild && (
+      <List>
         <ListRow
           icon="pencil-ruler"
           title="Plan builder"
           detail="Build your own, within your coach's limits"
           onPress={() => navigation.navigate('PlanBuilder')}
         />
-      )}
-    </List>
+      </List>
+    )
   );
 }
 
@@ -87,7 +88,8 @@ export function PlanScreen({navigation}) {
           text="Tell them your goal, and they will put one together."
           action={{title: 'Request a plan', onPress: () => ask({askForPlan: true})}}
         />
-        <Choices navigation={navigation} />
+        <GoalLink />
+        <BuilderLink navigation={navigation} />
       </Screen>
     );
   }
@@ -108,11 +110,13 @@ export function PlanScreen({navigation}) {
       <Column gap={2}>
         <Text variant="hero">{plan.name}</Text>
         <Text variant="detail">{dotted(planSummary(plan), author && `by ${author}`)}</Text>
+        <Row style={styles.goal}>
+          <GoalLink />
+        </Row>
       </Column>
       {lastChange?.changes?.length > 0 && !lastChange.assigned && (
         <PlanChangeCard change={lastChange} heading="Last changed" />
       )}
-      <Choices navigation={navigation} />
       {plan.days.map(day => (
         <Column key={day.id}>
           <DayHeading day={day}>{day === next && <Pill text="Next" />}</DayHeading>
@@ -122,6 +126,9 @@ export function PlanScreen({navigation}) {
           />
         </Column>
       ))}
+      <BuilderLink navigation={navigation} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({goal: {marginTop: -4, marginBottom: -10}});

@@ -15,7 +15,7 @@ const askWhichToKeep = ({conflicts, withMine, withTheirs, who}) =>
           {`${who} saved this plan while you were editing. Everything else from both of you is kept.`}
         </Text>
         <Card>
-          <ChangeList heading="Yours → theirs" changes={conflicts} />
+          <ChangeList heading="If you use theirs" changes={conflicts} />
         </Card>
         <Button title="Keep mine" onPress={answer(withMine)} />
         <Button kind="outline" title="Use theirs" onPress={answer(withTheirs)} />

@@ -21,7 +21,7 @@ function subjectOf(request, plan, {exercises, units}) {
     : {
         title: dotted(day.label, `now ${exerciseName(exercises, item.exerciseId)}`),
         target,
-        lastTime: `${askedName}, last time`,
+        lastTime: askedName,
       };
 }
 

@@ -1,4 +1,4 @@
-import {Fragment, useLayoutEffect, useRef} from 'react';
+import {Fragment, useLayoutEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Row, Screen, Text} from '../../components';
 import {useAccountState} from '../../src/store/AccountContext';
@@ -8,6 +8,8 @@ import {Message} from './Message';
 import {StatusPill} from './StatusPill';
 
 const NEAR_END = 40;
+// Below this, as when a small phone's keyboard is open, the context scrolls with the messages.
+const CRAMPED_HEIGHT = 300;
 
 /** Props that keep a ScrollView at its end, unless the reader has scrolled up since `count` grew. */
 function useFollowingEnd(count) {
@@ -55,6 +57,7 @@ export function Conversation({request, title, asStaff, context, composer, onView
   const styles = useStyles();
   const myId = useAccountState(state => state.me.id);
   const following = useFollowingEnd(request.messages.length + (children ? 1 : 0));
+  const [isCramped, setCramped] = useState(false);
   const footnote = footnoteOf(request, asStaff);
   const days = request.messages.map(message => dayText(message.createdAt));
   return (
@@ -63,35 +66,41 @@ export function Conversation({request, title, asStaff, context, composer, onView
       right={request.id && <StatusPill status={request.status} />}
       scroll={false}
       dock={composer}>
-      {context && <View style={styles.context}>{context}</View>}
-      <ScrollView
-        {...following}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.messages}>
-        {request.messages.map((message, index) => (
-          <Fragment key={message.clientId}>
-            {days[index] !== days[index - 1] && <DaySeparator text={days[index]} />}
-            <Message
-              message={message}
-              isOurs={message.fromStaff === asStaff}
-              isMine={Boolean(message.queued) || message.authorId === myId}
-              onViewPlan={onViewPlan}
-            />
-          </Fragment>
-        ))}
-        {children}
-        {footnote && (
-          <Text variant="detail" tone="muted" centered>
-            {footnote}
-          </Text>
-        )}
-      </ScrollView>
+      <View
+        style={styles.thread}
+        onLayout={({nativeEvent}) => setCramped(nativeEvent.layout.height < CRAMPED_HEIGHT)}>
+        {!isCramped && <View style={styles.context}>{context}</View>}
+        <ScrollView
+          {...following}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.messages}>
+          {isCramped && context}
+          {request.messages.map((message, index) => (
+            <Fragment key={message.clientId}>
+              {days[index] !== days[index - 1] && <DaySeparator text={days[index]} />}
+              <Message
+                message={message}
+                isOurs={message.fromStaff === asStaff}
+                isMine={Boolean(message.queued) || message.authorId === myId}
+                onViewPlan={onViewPlan}
+              />
+            </Fragment>
+          ))}
+          {children}
+          {footnote && (
+            <Text variant="detail" tone="muted" centered>
+              {footnote}
+            </Text>
+          )}
+        </ScrollView>
+      </View>
     </Screen>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  thread: {flex: 1},
   context: {paddingHorizontal: 12, paddingTop: 12, paddingBottom: 4},
   messages: {padding: 12, gap: 10},
   rule: {flex: 1, height: 1, backgroundColor: colors.line},

@@ -41,7 +41,7 @@ function StagedChange({edit: {base, plan, activate}, activePlan, onEdit, onDrop}
   return (
     <PlanChangeCard
       change={change}
-      heading="Goes with your reply"
+      heading="With your reply"
       byline={
         activate ? dotted(planSummary(plan), activePlan && `replaces ${activePlan.name}`) : ''
       }

@@ -23,6 +23,7 @@ import {
   closeSheet,
   pickExercise,
   showMenu,
+  showToast,
 } from '../../../components';
 import {newId} from '../../../src/device/ids';
 import {DayHeading} from '../DayHeading';
@@ -40,11 +41,15 @@ function showDayMenu({plan, onChange}, day, onReorder) {
       schema: planDaySchema.shape.label,
       onSave: label => onChange(renameDay(plan, day.id, label)),
     });
+  function copy() {
+    const copied = copyDay(plan, day.id, newId);
+    onChange(copied);
+    showToast(`Copied to the end as ${copied.days[plan.days.length].label}`);
+  }
   showMenu(day.label, [
     {title: 'Rename', icon: 'pencil-outline', onPress: rename},
     day.items.length > 1 && {title: 'Reorder exercises', icon: 'sort', onPress: onReorder},
-    plan.days.length < MAX_PLAN_DAYS &&
-      option('Copy day', 'content-copy', () => copyDay(plan, day.id, newId)),
+    plan.days.length < MAX_PLAN_DAYS && {title: 'Copy day', icon: 'content-copy', onPress: copy},
     index > 0 && option('Move day up', 'arrow-up', () => moveDay(plan, day.id, -1)),
     index < plan.days.length - 1 &&
       option('Move day down', 'arrow-down', () => moveDay(plan, day.id, 1)),
@@ -110,7 +115,7 @@ export function DayEditor({editing, day, goal, violations}) {
         {arrow('down', 1)}
       </Row>
     );
-    return {right, detail: null};
+    return {right};
   }
   const adjustable = item => ({onPress: () => adjustItem(withItemActions(editing), item.id)});
 
@@ -129,6 +134,7 @@ export function DayEditor({editing, day, goal, violations}) {
       </DayHeading>
       <ItemList
         items={day.items}
+        namesOnly={isReordering}
         violations={violations}
         rowOf={isReordering ? arrows : adjustable}>
         <ListRow

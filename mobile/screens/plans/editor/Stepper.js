@@ -1,8 +1,10 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {clamp} from '../../../../rules/planEdits.js';
 import {readNumber} from '../../../../rules/setValues.js';
-import {Column, ErrorText, Fill, IconButton, Input, Row, Text} from '../../../components';
+import {Column, ErrorText, IconButton, Input, Row, Text} from '../../../components';
 import {FONT, RADIUS, useColors} from '../../../src/theme';
+
+const LABEL_WIDTH = 100;
 
 /**
  * A number that can be typed or stepped. `value` is the typed text. `stepped(direction)` gives the
@@ -20,30 +22,34 @@ export function Stepper({
   stepped,
   ...input
 }) {
+  // With large text the label no longer fits beside the controls, and goes above them.
+  const labelRoom = {flexGrow: 1, flexBasis: LABEL_WIDTH * useWindowDimensions().fontScale};
   const button = [styles.button, {backgroundColor: useColors().inset}];
   const next =
     stepped ?? (direction => clamp((readNumber(value) || 0) + direction * step, min, max));
   const press = direction => () => onChange(String(next(direction)));
   return (
     <Column gap={4}>
-      <Row gap={6}>
-        <Fill gap={0}>
+      <Row wrap gap={4}>
+        <Column gap={0} style={labelRoom}>
           <Text variant="label">{label}</Text>
           {hint ? <Text variant="detail">{hint}</Text> : null}
-        </Fill>
-        <IconButton icon="minus" label={`Lower ${label}`} style={button} onPress={press(-1)} />
-        <Input
-          label={label}
-          value={value}
-          onChangeText={onChange}
-          invalid={Boolean(error)}
-          inputMode="numeric"
-          selectTextOnFocus
-          maxFontSizeMultiplier={1.3}
-          style={styles.input}
-          {...input}
-        />
-        <IconButton icon="plus" label={`Raise ${label}`} style={button} onPress={press(1)} />
+        </Column>
+        <Row gap={6}>
+          <IconButton icon="minus" label={`Lower ${label}`} style={button} onPress={press(-1)} />
+          <Input
+            label={label}
+            value={value}
+            onChangeText={onChange}
+            invalid={Boolean(error)}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxFontSizeMultiplier={1.3}
+            style={styles.input}
+            {...input}
+          />
+          <IconButton icon="plus" label={`Raise ${label}`} style={button} onPress={press(1)} />
+        </Row>
       </Row>
       <ErrorText>{error}</ErrorText>
     </Column>

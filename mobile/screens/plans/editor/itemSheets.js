@@ -80,6 +80,7 @@ function ItemForm({memberId, day, opened, limits, actions, onChange}) {
       </Column>
       <Field
         label="Note"
+        multiline={Boolean(opened.note)}
         placeholder="Tempo, seat height, a cue"
         value={typed.note}
         error={errors.note}
@@ -106,6 +107,14 @@ function ItemForm({memberId, day, opened, limits, actions, onChange}) {
   );
 }
 
+/** A colleague's new exercise can be in a plan before this phone's next pull brings it. */
+function exerciseOf(item, {exercises}) {
+  if (!exercises.has(item.exerciseId)) {
+    throw new Error('This exercise is new and has not arrived yet. Try again in a moment.');
+  }
+  return exercises.get(item.exerciseId);
+}
+
 /**
  * `editing` is `{plan, catalogue, limits?, onChange(plan), actions?}`, where `actions(plan, itemId)`
  * gives the props of further buttons.
@@ -114,7 +123,7 @@ export function adjustItem(editing, itemId) {
   const {plan, catalogue, limits, onChange, actions} = editing;
   const {day, item} = placeOf(plan, itemId);
   showSheet({
-    title: exerciseName(catalogue.exercises, item.exerciseId),
+    title: exerciseOf(item, catalogue).name,
     content: (
       <ItemForm
         memberId={plan.memberId}
@@ -132,7 +141,7 @@ export function adjustItem(editing, itemId) {
 export function swapItem(editing, itemId) {
   const {plan, catalogue, limits, onChange} = editing;
   const {item} = placeOf(plan, itemId);
-  const exercise = catalogue.exercises.get(item.exerciseId);
+  const exercise = exerciseOf(item, catalogue);
   pickExercise({
     title: `Swap ${exercise.name}`,
     suggestedIds: sameMuscleExercises(exercise, catalogue).map(other => other.id),

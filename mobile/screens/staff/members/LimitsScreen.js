@@ -3,8 +3,8 @@ import {MAX_REST_SEC, MAX_SETS_PER_ITEM} from '../../../../rules/sizeLimits.js';
 import {MUSCLES, MUSCLE_NAMES} from '../../../../rules/vocabulary.js';
 import {
   Button,
-  Card,
   Chips,
+  Column,
   ErrorBanner,
   ErrorText,
   Screen,
@@ -52,13 +52,13 @@ export function LimitsScreen({navigation, route}) {
   );
   return (
     <Screen
-      title="Self-build limits"
+      title="Limits"
       right={draft && <Button kind="link" title="Reset" onPress={() => setDraft(null)} />}
       footer={footer}>
       <Text tone="secondary">
         {`For plans that ${member.displayName} builds. An active plan keeps running, and has to fit at its next save.`}
       </Text>
-      <Card>
+      <Column>
         <Stepper
           label="Days per week"
           hint="At most"
@@ -75,7 +75,7 @@ export function LimitsScreen({navigation, route}) {
         />
         <Stepper label="Shortest rest" hint="Seconds" {...REST} {...field('restSecMin')} />
         <Stepper label="Longest rest" hint="Seconds" {...REST} {...field('restSecMax')} />
-      </Card>
+      </Column>
       <Section
         title="Muscle groups"
         action={{

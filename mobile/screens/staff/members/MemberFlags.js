@@ -3,7 +3,7 @@ import {ROLE_NAMES, isStaff} from '../../../../rules/vocabulary.js';
 import {DAY_MS} from '../../../../rules/weeks.js';
 import {Pill, Row} from '../../../components';
 
-export const IDLE_DAYS = 14;
+const IDLE_DAYS = 14;
 
 function flagsOf({role, active, activated, planName, hasOpenRequest, lastTrainedAt}) {
   if (!active) {
@@ -16,7 +16,7 @@ function flagsOf({role, active, activated, planName, hasOpenRequest, lastTrained
     !activated && {tone: 'secondary', text: 'Not signed in yet'},
     hasOpenRequest && {tone: 'link', text: 'Open request'},
     !staff && !planName && {tone: 'warning', text: 'No plan'},
-    !staff && daysAway >= IDLE_DAYS && {tone: 'warning', text: `Away ${daysAway} days`},
+    !staff && daysAway >= IDLE_DAYS && {tone: 'warning', text: `Away ${IDLE_DAYS}+ days`},
   ].filter(Boolean);
 }
 

@@ -1,4 +1,5 @@
 import {keepPreviousData} from '@tanstack/react-query';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
@@ -17,16 +18,23 @@ import {
 } from '../../../components';
 import {usePaged} from '../../../src/hooks/useRemote';
 import {useAccountState} from '../../../src/store/AccountContext';
-import {dayText} from '../../../src/text/dates';
 import {dotted} from '../../../src/text/training';
-import {IDLE_DAYS, MemberFlags} from './MemberFlags';
+import {MemberFlags} from './MemberFlags';
 
 const FILTERS = {
   all: 'All',
   no_plan: 'No plan',
   open_request: 'Open request',
-  idle: `Away ${IDLE_DAYS} days`,
+  idle: 'Away',
 };
+
+function trainedText(lastTrainedAt) {
+  if (!lastTrainedAt) {
+    return 'No workouts yet';
+  }
+  const days = Math.max(0, differenceInCalendarDays(Date.now(), lastTrainedAt));
+  return `Trained ${['today', 'yesterday'][days] ?? `${days} days ago`}`;
+}
 
 function MemberCard({member, onPress}) {
   const {displayName, planName, lastTrainedAt} = member;
@@ -36,12 +44,7 @@ function MemberCard({member, onPress}) {
         <Avatar name={displayName} />
         <Fill>
           <Text variant="row">{displayName}</Text>
-          <Text variant="detail">
-            {dotted(
-              planName,
-              lastTrainedAt ? `Trained: ${dayText(lastTrainedAt)}` : 'No workouts yet',
-            )}
-          </Text>
+          <Text variant="detail">{dotted(planName, trainedText(lastTrainedAt))}</Text>
           <MemberFlags member={member} />
         </Fill>
         <Glyph name="chevron-right" tone="muted" />
