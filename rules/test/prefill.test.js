@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {nextDay} from '../nextDay.js';
+import {prefillItem, suggestedWeight} from '../prefill.js';
+import {exercises, item, session, trained, valuesOf} from './workoutSamples.js';
+
+const prefill = (planItem, history) =>
+  prefillItem(planItem, exercises.get(planItem.exerciseId), history);
+const rows = (planItem, history) => valuesOf(prefill(planItem, history).sets);
+const suggestion = (planItem, history, units = 'kg') =>
+  suggestedWeight(prefill(planItem, history), exercises.get(planItem.exerciseId), units);
+
+const bench = item('bench');
+const pyramid = trained(bench, [
+  [50, 10],
+  [60, 9],
+  [65, 6],
+]);
+
+test('set by set from the last time this item was done, not from another day', () => {
+  const lightDay = session(6, [['bench', 30, 20, {planItemId: 'other'}]]);
+  assert.deepEqual(rows({...bench, sets: 4}, [lightDay, pyramid]), [
+    [50, 10],
+    [60, 9],
+    [65, 6],
+    [65, 6],
+  ]);
+});
+
+test('a target that the coach changed since wins', () => {
+  assert.deepEqual(rows({...bench, sets: 2, targetWeightKg: 55}, [pyramid]), [
+    [55, 8],
+    [55, 8],
+  ]);
+  assert.deepEqual(rows({...bench, sets: 2, repsMin: 3, repsMax: 5}, [pyramid]), [
+    [50, 3],
+    [60, 3],
+  ]);
+});
+
+test("with no history of the item: its target, else the exercise's last log, else empty", () => {
+  const single = {...bench, id: 'new', sets: 1};
+  assert.deepEqual(rows(single, [pyramid]), [[60, 8]]);
+  assert.deepEqual(rows({...single, targetWeightKg: null}, [pyramid]), [[50, 10]]);
+  assert.deepEqual(rows({...single, targetWeightKg: null}, []), [[null, 8]]);
+  assert.deepEqual(rows(item('pushUp', {sets: 1, targetWeightKg: null}), []), [[0, 8]]);
+});
+
+test("last time's warm-ups come again, before the work sets", () => {
+  const warmedUp = trained(bench, [
+    [20, 12, {warmup: true}],
+    [60, 8],
+  ]);
+  assert.deepEqual(
+    prefill(bench, [warmedUp]).sets.map(set => set.warmup),
+    [true, false, false, false],
+  );
+});
+
+test('one step more is suggested only after every work set reached the top of the range', () => {
+  const topped = trained(bench, [
+    [20, 5, {warmup: true}],
+    [60, 10],
+    [60, 10],
+    [60, 11],
+  ]);
+  assert.equal(suggestion(bench, [topped]), 62.5);
+  assert.deepEqual(rows(bench, [topped])[1], [60, 10]);
+  assert.equal(suggestion(bench, [pyramid]), null);
+  assert.equal(suggestion(bench, [trained(bench, [[60, 10]])]), null);
+  assert.equal(suggestion({...bench, targetWeightKg: 70}, [topped]), null);
+});
+
+test('on an assisted machine the suggestion is less help', () => {
+  const dip = item('dip', {sets: 1, targetWeightKg: 30});
+  assert.equal(suggestion(dip, [trained(dip, [[30, 10]])]), 27.5);
+});
+
+test('days rotate after the last finished day of this plan', () => {
+  const plan = {days: [{id: 'a'}, {id: 'b'}, {id: 'c'}]};
+  const after = (...dayIds) =>
+    nextDay(
+      plan,
+      dayIds.map(planDayId => ({planDayId})),
+    ).id;
+  assert.deepEqual(
+    [after(), after('a'), after('c', 'a'), after(null, 'removed', 'b')],
+    ['a', 'b', 'a', 'c'],
+  );
+});

@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {axisTicks, thinOut} from '../chartSeries.js';
+import {lastPerformance, newestFirst, progressPoint, summariseEarlier} from '../history.js';
+import {achievementsOf, recordsOf} from '../records.js';
+import {toKg} from '../units.js';
+import {exercises, session, valuesOf} from './workoutSamples.js';
+
+const valuesByKind = sets =>
+  Object.fromEntries(
+    recordsOf([session(1, sets)], exercises).map(({kind, value}) => [kind, value]),
+  );
+
+const after = (before, today) =>
+  achievementsOf(session(2, today), exercises, recordsOf([session(1, before)], exercises));
+const beatenKinds = (before, today) => after(before, today).beaten.map(record => record.kind);
+
+test('a weighted set has three kinds of record, and Epley applies to a single too', () => {
+  assert.deepEqual(valuesByKind([['bench', 100, 1]]), {
+    max_weight: 100,
+    est_1rm: 103.333,
+    max_volume_set: 100,
+  });
+});
+
+test('60 × 13 has no estimated 1RM', () => {
+  assert.deepEqual(valuesByKind([['bench', 60, 13]]), {max_weight: 60, max_volume_set: 780});
+});
+
+test('bodyweight counts for reps alone; warm-ups and assisted sets for nothing', () => {
+  assert.deepEqual(
+    valuesByKind([
+      ['pushUp', 0, 20],
+      ['bench', 200, 5, {warmup: true}],
+      ['dip', 30, 8],
+    ]),
+    {max_reps: 20},
+  );
+});
+
+test('70 × 10 and 80 × 5 tie in estimated 1RM, in pounds too', () => {
+  assert.deepEqual(beatenKinds([['bench', 70, 10]], [['bench', 80, 5]]), ['max_weight']);
+  assert.deepEqual(beatenKinds([['bench', toKg(140, 'lb'), 10]], [['bench', toKg(160, 'lb'), 5]]), [
+    'max_weight',
+  ]);
+});
+
+test('a first log is no new record', () => {
+  assert.deepEqual(after([['row', 50, 8]], [['bench', 60, 8]]), {
+    beaten: [],
+    firstTimeIds: ['bench'],
+  });
+});
+
+const histories = fc
+  .array(
+    fc.array(
+      fc.tuple(
+        fc.constantFrom(...exercises.keys()),
+        fc.constantFrom(0, 60, 70, 80),
+        fc.constantFrom(5, 10, 13),
+        fc.record({warmup: fc.boolean()}),
+      ),
+      {minLength: 1, maxLength: 6},
+    ),
+    {minLength: 1, maxLength: 12},
+  )
+  .map(days => days.map((sets, index) => session(index + 1, sets)));
+
+const SEEDED = {seed: 20260302, numRuns: 300};
+const sorted = records => records.map(record => JSON.stringify(record)).sort();
+
+test('records do not depend on the order of arrival, or on repeats', () => {
+  const shuffled = histories.chain(all =>
+    fc.tuple(fc.constant(all), fc.shuffledSubarray([...all, ...all], {minLength: all.length * 2})),
+  );
+  fc.assert(
+    fc.property(shuffled, ([inOrder, arrived]) => {
+      assert.deepEqual(
+        sorted(recordsOf(arrived, exercises)),
+        sorted(recordsOf(inOrder, exercises)),
+      );
+    }),
+    SEEDED,
+  );
+});
+
+test('a summary of older sessions stands in for them, wherever the cuts fall', () => {
+  fc.assert(
+    fc.property(histories, fc.nat(6), fc.nat(6), (all, first, more) => {
+      const oldest = summariseEarlier(all.slice(0, first), exercises);
+      const earlier = summariseEarlier(all.slice(first, first + more), exercises, oldest);
+      const cached = all.slice(first + more);
+      assert.deepEqual(
+        sorted(recordsOf(cached, exercises, earlier.records)),
+        sorted(recordsOf(all, exercises)),
+      );
+      for (const id of exercises.keys()) {
+        const lastOf = sessions =>
+          valuesOf(lastPerformance([...sessions].sort(newestFirst), id)?.sets ?? []);
+        assert.deepEqual(lastOf([...cached, ...earlier.sessions]), lastOf(all));
+      }
+    }),
+    SEEDED,
+  );
+});
+
+test("a chart's point holds the best of the day's work sets", () => {
+  const day = session(1, [
+    ['bench', 100, 3, {warmup: true}],
+    ['bench', 80, 5],
+    ['bench', 60, 15],
+    ['row', 90, 8],
+  ]);
+  const {bestWeightKg, volumeKg, est1rmKg, bestReps} = progressPoint(day, 'bench', exercises);
+  assert.deepEqual([bestWeightKg, volumeKg, est1rmKg, bestReps], [80, 1300, 93.333, 15]);
+  assert.equal(progressPoint(day, 'curl', exercises), null);
+});
+
+test('a long series is thinned without losing its best, and the axis encloses it', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(20000), {minLength: 2, maxLength: 400, size: 'max'}), tenths => {
+      const values = tenths.map(each => each / 10);
+      const kept = thinOut(values.map((value, time) => ({time, value}))).map(point => point.value);
+      const ticks = axisTicks(kept);
+      assert.ok(kept.length <= 90 && kept.includes(Math.max(...values)));
+      assert.ok(
+        ticks.length <= 7 && ticks[0] <= Math.min(...kept) && ticks.at(-1) >= Math.max(...kept),
+      );
+    }),
+    SEEDED,
+  );
+});

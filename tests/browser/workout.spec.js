@@ -1,0 +1,63 @@
+import {assignPlan} from '../support/training.js';
+import {control, enterDemo, expect, signIn, tap, test, text} from './support.js';
+
+test('an 18-set workout is 20 taps from Today to the summary, with no scrolling', async ({
+  demo,
+  newPhone,
+}) => {
+  const page = await newPhone();
+  await enterDemo(page, demo.address, 'Sam');
+
+  await tap(page, 'Start workout');
+  const nextSet = page.getByRole('checkbox', {name: /^Log /, checked: false}).first();
+  for (let set = 0; set < 18; set += 1) {
+    await expect(nextSet).toBeInViewport({ratio: 1});
+    await tap(page, await nextSet.getAttribute('aria-label'));
+  }
+  await tap(page, 'Finish workout');
+
+  await expect(text(page, 'Day B done')).toBeVisible();
+  await expect(text(page, '18')).toBeVisible();
+  expect(page.taps).toBe(20);
+});
+
+test('a workout trained with the network cut arrives once, through a reload too', async ({
+  backend,
+  newPhone,
+}) => {
+  const gym = await backend.addGym();
+  const member = await gym.addMember();
+  await assignPlan(gym, member, {'Day A': [['Chest press', {sets: 2, targetWeightKg: 60}]]});
+  const page = await newPhone();
+  await signIn(page, backend.address, member);
+
+  await tap(page, 'Start workout', 'Log set 1');
+  await page.reload();
+  await expect(control(page, 'Log set 1')).toBeChecked();
+  await expect(page.getByRole('timer')).toHaveText(/^1:[123]\d$/);
+
+  await page.context().setOffline(true);
+  await tap(page, 'Log set 2');
+  await control(page, 'Finish workout').dblclick();
+  await expect(text(page, 'Waiting to send')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(text(page, 'Waiting to send')).toBeHidden();
+
+  expect((await member.sync()).sessions.map(session => session.sets.length)).toEqual([2]);
+});
+
+test('a touch on a chart reads out that workout', async ({demo, newPhone}) => {
+  const page = await newPhone();
+  await enterDemo(page, demo.address, 'Sam');
+  await tap(page, 'Progress', 'All records');
+  await page.getByLabel('Search exercises').fill('bench');
+  await page.getByRole('button', {name: /^Bench press/}).click();
+
+  const chart = page.getByRole('img', {name: /^Best weight, from/});
+  const [, firstWeight, firstDay] = /from (.+?) \((.+?)\)/.exec(
+    await chart.getAttribute('aria-label'),
+  );
+  await chart.click({position: {x: 52, y: 90}});
+  await expect(text(page, firstWeight)).toBeVisible();
+  await expect(text(page, firstDay)).toBeVisible();
+});
