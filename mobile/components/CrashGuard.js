@@ -13,7 +13,7 @@ const Crashed = ({resetErrorBoundary}) => (
   </Screen>
 );
 
-/** A navigator's `screenLayout`: one screen's crash leaves Back and the tabs working. */
-export const guardScreen = ({children}) => (
+/** One screen's crash leaves Back and the tabs working. */
+export const CrashGuard = ({children}) => (
   <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
 );

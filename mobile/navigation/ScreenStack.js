@@ -1,14 +1,16 @@
 import {createStackNavigator} from '@react-navigation/stack';
-import {guardScreen} from '../components/CrashGuard';
+import {ScreenSlot} from './ScreenSlot';
 
 const Stack = createStackNavigator();
 
 // In a browser a card would otherwise grow with its content and push the footer off the screen.
 const OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
 
+const inSlot = ({children}) => <ScreenSlot>{children}</ScreenSlot>;
+
 /** `screens` maps route names to components. */
 export const ScreenStack = ({screens, first}) => (
-  <Stack.Navigator initialRouteName={first} screenOptions={OPTIONS} screenLayout={guardScreen}>
+  <Stack.Navigator initialRouteName={first} screenOptions={OPTIONS} screenLayout={inSlot}>
     {Object.entries(screens).map(([name, component]) => (
       <Stack.Screen key={name} name={name} component={component} />
     ))}

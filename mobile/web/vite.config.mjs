@@ -1,9 +1,11 @@
 import {resolve} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {defineConfig, transformWithOxc} from 'vite';
+import {usedIconsOnly} from './usedIconsOnly.mjs';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
+const APP_FOLDERS = ['components', 'navigation', 'screens', 'src'];
 const LIBRARIES_WITH_JSX = /node_modules\/react-native-(qrcode-svg|skeleton-placeholder)\//;
 
 // React Native code keeps JSX in .js files, where Vite does not look for it.
@@ -19,7 +21,7 @@ const jsxInJs = {
 
 export default defineConfig({
   root: here('.'),
-  plugins: [jsxInJs],
+  plugins: [jsxInJs, usedIconsOnly(APP_FOLDERS.map(folder => here(`../${folder}`)))],
   define: {__DEV__: 'false', global: 'globalThis'},
   resolve: {
     alias: {
