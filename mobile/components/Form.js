@@ -24,7 +24,7 @@ export function SaveFooter({title = 'Save', form, write, onSaved}) {
   return (
     <>
       {form.hasErrors ? (
-        <ErrorText>Check the fields marked in red.</ErrorText>
+        <ErrorText>Not saved yet. Check the fields above.</ErrorText>
       ) : (
         <ErrorBanner error={write.error} />
       )}

@@ -1,7 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
 export const Row = ({gap = 8, wrap, style, ...props}) => (
-  <View style={[styles.row, {gap}, wrap && styles.wrap, style]} {...props} />
+  <View
+    style={[styles.row, {columnGap: gap, rowGap: gap}, wrap && styles.wrap, style]}
+    {...props}
+  />
 );
 
 export const Column = ({gap = 8, style, ...props}) => <View style={[{gap}, style]} {...props} />;

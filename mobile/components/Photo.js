@@ -51,14 +51,14 @@ export function PhotoField({value, onChange}) {
           <Button
             grow
             kind="outline"
-            icon="camera-outline"
+
             title="Take photo"
             onPress={pickFrom('camera')}
           />
           <Button
             grow
             kind="outline"
-            icon="image-outline"
+
             title="Choose photo"
             onPress={pickFrom('library')}
           />

@@ -5,6 +5,7 @@ import {newId} from '../../../src/device/ids';
 import {useAccount, useAccountState} from '../../../src/store/AccountContext';
 import {selectFaults} from '../../../src/store/faults';
 import {dotted} from '../../../src/text/training';
+import {useColors} from '../../../src/theme';
 
 export const useOpenFault = machineId =>
   useAccountState(state => openFaultOf(selectFaults(state), machineId));
@@ -19,6 +20,7 @@ function whoReported({reportCount, reportedByMe}) {
 /** A machine's open fault, with "+1 me too" for a member who has not reported it. */
 export function FaultNotice({fault, onMeToo}) {
   const {outbox} = useAccount();
+  const {card} = useColors();
   const what = [FAULT_CATEGORY_NAMES[fault.category], fault.note].filter(Boolean).join('. ');
   const detail = dotted(
     fault.blocking ? 'Out of use' : 'Still in use',
@@ -35,7 +37,9 @@ export function FaultNotice({fault, onMeToo}) {
   return (
     <Banner tone="warning" icon="wrench-outline" text={`Already reported: ${what}`}>
       <Text variant="detail">{detail}</Text>
-      {!fault.reportedByMe && <Button kind="outline" title="+1 me too" onPress={meToo} />}
+      {!fault.reportedByMe && (
+        <Button kind="outline" title="+1 me too" style={{backgroundColor: card}} onPress={meToo} />
+      )}
     </Banner>
   );
 }

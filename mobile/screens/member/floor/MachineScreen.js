@@ -74,7 +74,7 @@ export function MachineScreen({navigation, route}) {
           <Button
             grow
             kind="outline"
-            icon="swap-horizontal"
+
             title="Machine busy"
             onPress={() => showAlternatives(exercise, doInstead)}
           />
@@ -82,7 +82,7 @@ export function MachineScreen({navigation, route}) {
         <Button
           grow
           kind="outline"
-          icon="wrench-outline"
+
           title="Report fault"
           onPress={() => navigation.navigate('ReportFault', {machineId})}
         />
@@ -114,7 +114,6 @@ export function MachineScreen({navigation, route}) {
       {machine.photoKey && <Photo photoKey={machine.photoKey} label={`Photo of ${machine.name}`} />}
       {exercises.length > 1 && (
         <Chips
-          scroll
           label="Exercise"
           options={Object.fromEntries(exercises.map(({id, name}) => [id, name]))}
           value={exercise.id}

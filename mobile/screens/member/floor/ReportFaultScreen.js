@@ -63,7 +63,7 @@ export function ReportFaultScreen({navigation, route}) {
       <Field
         multiline
         label="Note (optional)"
-        hint="Other members may see the note, but never your name."
+        hint="Members see the note, not your name."
         limit={MAX_FAULT_NOTE_LENGTH}
         {...form.text('note')}
       />

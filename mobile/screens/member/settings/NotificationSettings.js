@@ -35,9 +35,7 @@ function RestAlerts() {
       />
     );
   }
-  return (
-    <ListRow title="Rest alerts" detail={permissions && 'On, at 10 seconds left and at zero'} />
-  );
+  return <ListRow title="Rest alerts" detail={permissions && 'At 10 seconds left and at zero'} />;
 }
 
 export function NotificationSettings() {

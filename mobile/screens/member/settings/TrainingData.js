@@ -9,7 +9,7 @@ import {counted} from '../../../src/text/training';
 
 const DELETION = {
   title: 'Delete your training data?',
-  text: "All your workouts, sets, records and trophies are deleted, at your gym and on every phone. So is a workout that is running or unsent. Your plan and account stay. This can't be undone.",
+  text: "All your workouts, sets, records and trophies are deleted, at your gym and on every phone, running and unsent workouts too. Your plan and account stay. This can't be undone.",
   action: 'Delete for good',
   danger: true,
 };

@@ -12,7 +12,7 @@ export function NewAccountScreen({navigation}) {
   const write = useRemoteWrite((api, values) => api.gym.saveAccount(null, values));
 
   return write.data ? (
-    <Screen title="Account issued" footer={<Button title="Done" onPress={navigation.goBack} />}>
+    <Screen title="New account" footer={<Button title="Done" onPress={navigation.goBack} />}>
       <ActivationCode account={write.data} />
     </Screen>
   ) : (

@@ -72,16 +72,16 @@ export function EditExerciseScreen({route}) {
       />
       <Field
         multiline
-        numberOfLines={7}
+        numberOfLines={12}
         label="Steps"
-        hint="One step on each line."
+        hint="Start each step on a new line."
         {...form.text('steps')}
       />
       <Field
         multiline
-        numberOfLines={5}
+        numberOfLines={9}
         label="Attention points"
-        hint="One point on each line."
+        hint="Start each point on a new line."
         {...form.text('attentionPoints')}
       />
       <ChipsField label="Equipment" options={EQUIPMENT_NAMES} {...form.choice('equipment')} />

@@ -21,8 +21,8 @@ const readLines = text => text.split('\n').filter(line => line.trim());
 
 export const formValuesOf = (units, exercise = NEW_EXERCISE) => ({
   ...exercise,
-  steps: exercise.steps.join('\n'),
-  attentionPoints: exercise.attentionPoints.join('\n'),
+  steps: exercise.steps.join('\n\n'),
+  attentionPoints: exercise.attentionPoints.join('\n\n'),
   weightStepKg: weightText(exercise.weightStepKg, units),
   barWeightKg: weightText(exercise.barWeightKg, units),
 });

@@ -1,0 +1,32 @@
+import {control, eventually, flip, openAs, press, see, shows, withBackend} from '../support/app';
+import {daysAgo, logWorkout} from '../support/training';
+
+const backend = withBackend();
+
+test('9. trophies are hidden until the admin turns them on; then 4 weeks earn streak_4w', async () => {
+  const gym = await backend.addGym();
+  await gym.admin.patch('/gym', {trophiesEnabled: false});
+  const member = await gym.addMember();
+  for (const weeks of [1, 2, 3, 4]) {
+    const startedAt = daysAgo(weeks * 7);
+    await logWorkout(gym, member, [['Chest press', 50, 8]], {startedAt});
+    await logWorkout(gym, member, [['Leg press', 90, 8]], {startedAt});
+  }
+
+  await openAs(member);
+  await press('Progress');
+  await see(/Leg press/);
+  expect(shows('Trophies')).toBe(false);
+  expect((await member.sync()).awards).toEqual([]);
+
+  await openAs(await gym.addPerson('admin', 'Ada Test'));
+  await press('Staff', 'Gym settings');
+  await flip('Trophies', true);
+  await eventually(async () =>
+    expect((await member.sync()).awards.map(award => award.kind)).toEqual(['streak_4w']),
+  );
+
+  await openAs(member);
+  await press('Progress');
+  expect(await control('4-week streak: earned')).toBeVisible();
+});

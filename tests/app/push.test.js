@@ -1,0 +1,45 @@
+import {createScriptedChannel} from '../doubles/pushChannel';
+import {act, eventually, flip, openAs, press, see, shows, withBackend} from '../support/app';
+
+const mockChannel = createScriptedChannel('token-of-this-phone');
+jest.mock('../../mobile/src/push/localChannel', () => ({createLocalChannel: () => mockChannel}));
+
+const backend = withBackend();
+const FAULT = {topic: 'fault', id: 'a-fault', text: 'Fault reported: Leg press, broken'};
+let coach;
+
+beforeEach(async () => {
+  coach = await (await backend.addGym()).addCoach();
+});
+
+test("the channel's token reaches the backend", async () => {
+  const accepted = [];
+  async function intercept(request, send) {
+    const body = request.method === 'PATCH' && (await request.clone().json());
+    const response = await send(request);
+    if (body && response.ok) {
+      accepted.push([new URL(request.url).pathname, body]);
+    }
+    return response;
+  }
+  await openAs(coach, {intercept});
+
+  await eventually(() => expect(accepted).toEqual([['/me', {pushToken: 'token-of-this-phone'}]]));
+});
+
+test('a message becomes a notice that leads to its screen', async () => {
+  await openAs(coach);
+  await act(() => mockChannel.emit(FAULT));
+  await press(FAULT.text);
+
+  expect(await see('No open faults')).toBeVisible();
+});
+
+test('with notices off a message shows nothing', async () => {
+  await openAs(coach);
+  await press('Settings');
+  await flip('Notices', false);
+  await act(() => mockChannel.emit(FAULT));
+
+  expect(shows(FAULT.text)).toBe(false);
+});
