@@ -1,3 +1,4 @@
+import {basename, dirname} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import helmet from '@fastify/helmet';
 import serveFiles from '@fastify/static';
@@ -33,6 +34,12 @@ const BROWSER_BUILD_POLICY = {
   manifestSrc: SELF,
 };
 
+// Files are compressed as they are sent, so a range of their bytes can't be given.
+const FILES = {acceptRanges: false};
+
+// By folder. An asset's name changes with its content, and a font's does not.
+const CACHING = {assets: 'public, max-age=31536000, immutable', fonts: 'public, max-age=604800'};
+
 function openToBrowsers(scope, directives) {
   makeRoutesPublic(scope);
   return scope.register(helmet, {contentSecurityPolicy: {useDefaults: false, directives}});
@@ -56,11 +63,18 @@ export async function serverPages(scope, {routes}) {
       }),
     ),
   );
-  scope.register(serveFiles, {root: folder('pages/assets'), prefix: '/pages/'});
+  scope.register(serveFiles, {...FILES, root: folder('pages/assets'), prefix: '/pages/'});
   routes.forEach(plugin => scope.register(plugin));
 }
 
 export async function browserBuild(scope) {
   await openToBrowsers(scope, BROWSER_BUILD_POLICY);
-  scope.register(serveFiles, {root: folder('public')});
+  scope.register(serveFiles, {
+    ...FILES,
+    root: folder('public'),
+    cacheControl: false,
+    setHeaders(response, file) {
+      response.setHeader('cache-control', CACHING[basename(dirname(file))] ?? 'no-cache');
+    },
+  });
 }

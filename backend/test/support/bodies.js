@@ -1,5 +1,6 @@
 // Request bodies as the phone sends them.
 import {randomUUID} from 'node:crypto';
+import sharp from 'sharp';
 import {DAY_MS} from '../../../rules/weeks.js';
 import {timeAfter} from '../../database/columns.js';
 
@@ -72,6 +73,11 @@ export const report = (machineId, category, fields) => ({
   category,
   ...fields,
 });
+
+export const samplePhoto = (background = 'teal') =>
+  sharp({create: {width: 16, height: 12, channels: 3, background}})
+    .jpeg()
+    .toBuffer();
 
 export function photoForm(bytes) {
   const form = new FormData();
