@@ -40,7 +40,6 @@ const Choice = memo(function Choice({exercise, checked, isSuggested, onPress}) {
     <ListRow
       role={several ? 'checkbox' : 'button'}
       aria-checked={checked}
-      label={exercise.name}
       title={exercise.name}
       detail={exercise.detail}
       right={several ? box : isSuggested && <Pill tone="success" text="Suggested" />}

@@ -29,7 +29,6 @@ export function showMenu(title, options) {
   const rows = options.filter(Boolean).map(({danger, chosen, onPress, ...row}, index) => (
     <ListRow
       key={index}
-      label={row.title}
       tone={danger ? 'danger' : undefined}
       right={chosen ? <Glyph name="check" tone="link" /> : null}
       onPress={() => {

@@ -28,13 +28,13 @@ export function TabBar({state, descriptors, navigation, insets}) {
               aria-selected={selected}
               onPress={() => open(route)}
               style={styles.tab}>
+              <Text variant="tab" tone={tone} maxFontSizeMultiplier={1.2}>
+                {title}
+              </Text>
               <View>
                 <Glyph name={icon} size={24} tone={tone} />
                 <Badge count={badge} />
               </View>
-              <Text variant="tab" tone={tone} maxFontSizeMultiplier={1.2}>
-                {title}
-              </Text>
             </Touch>
           );
         })}
@@ -46,5 +46,12 @@ export function TabBar({state, descriptors, navigation, insets}) {
 const useStyles = themedStyles(colors => ({
   bar: {borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.card},
   tabs: {flexDirection: 'row', height: 70},
-  tab: {flex: 1, gap: 4, alignItems: 'center', justifyContent: 'center'},
+  // Reversed, so that the title is read before the badge.
+  tab: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    gap: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

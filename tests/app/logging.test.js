@@ -67,7 +67,7 @@ test('the card shows what to do, and keeps the sticky note for next time', async
 
 test('steppers change a set without the keyboard, and the weight carries forward', async () => {
   await train(['Bench press', {targetWeightKg: 60}]);
-  await press('Log set 1', '2.5 kg more', '2.5 kg more', 'One rep fewer', 'Log set 2', 'Log set 3');
+  await press('Log set 1', '+2.5 kg', '+2.5 kg', '−1 rep', 'Log set 2', 'Log set 3');
   expect(valuesOf(await finish())).toEqual([
     [60, 8],
     [65, 7],

@@ -8,10 +8,13 @@ import {startBackend} from '../support/backend.js';
 
 export {expect};
 
-/** Something to tap, by its exact name, on the screen that is showing. */
+/** Something to tap on the screen that is showing, by its name or, for a row, by its title. */
 export const control = (page, name) =>
   ['button', 'tab', 'checkbox', 'radio', 'switch']
-    .map(role => page.getByRole(role, {name, exact: true}))
+    .flatMap(role => [
+      page.getByRole(role, {name, exact: true}),
+      page.getByRole(role).filter({has: page.getByText(name, {exact: true})}),
+    ])
     .reduce((all, each) => all.or(each))
     .last();
 

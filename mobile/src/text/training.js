@@ -1,6 +1,6 @@
 // How training is put into words, the same on every screen.
 import {workSets} from '../../../rules/history.js';
-import {formatWeight, inUnits} from '../../../rules/units.js';
+import {formatWeight, inUnits, roundTo} from '../../../rules/units.js';
 import {EQUIPMENT_NAMES, MUSCLE_NAMES} from '../../../rules/vocabulary.js';
 
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
@@ -61,8 +61,15 @@ export function setsText(sets, units) {
   );
 }
 
-export const recordText = (kind, value, units) =>
-  kind === 'max_reps' ? counted(value, 'rep') : formatWeight(value, units);
+export function recordText(kind, value, units) {
+  if (kind === 'max_reps') {
+    return counted(value, 'rep');
+  }
+  // An estimate does not deserve a second decimal.
+  return kind === 'est_1rm'
+    ? `${roundTo(inUnits(value, units), 1)} ${units}`
+    : formatWeight(value, units);
+}
 
 export const sessionTitle = session => session.label || 'Workout';
 

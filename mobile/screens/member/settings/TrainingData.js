@@ -47,7 +47,6 @@ export function TrainingData() {
         )}
         <ListRow
           icon="tray-arrow-down"
-          label="Export my training"
           title="Export my training"
           detail="Every set, as a CSV file"
           disabled={exporting.isPending}

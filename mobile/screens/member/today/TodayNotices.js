@@ -2,13 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {setCounts} from '../../../../rules/workout/blocks.js';
 import {looksAbandoned} from '../../../../rules/workout/finish.js';
 import {Banner, Button, List, ListRow, Row} from '../../../components';
-import {useDraft} from '../../../src/hooks/useDraft';
 import {useAccount, useAccountState} from '../../../src/store/AccountContext';
-import {selectActivePlan, selectUnsent} from '../../../src/store/selectors';
+import {selectUnsent} from '../../../src/store/selectors';
 import {dayText} from '../../../src/text/dates';
 import {counted, sessionTitle} from '../../../src/text/training';
-import {PlanChangeCard} from '../../plans/PlanChangeCard';
 import {discardWorkout} from '../workout/logging';
+import {PlanNews} from './PlanNews';
 
 function LeftWorkout() {
   const navigation = useNavigation();
@@ -65,29 +64,6 @@ function Unsent() {
         onPress={() => navigation.navigate('Unsent')}
       />
     </List>
-  );
-}
-
-function PlanNews() {
-  const change = useAccountState(state => selectActivePlan(state)?.lastChange);
-  const myId = useAccountState(state => state.me.id);
-  const lastTrainedAt = useAccountState(state =>
-    state.sessions.reduce((latest, {startedAt}) => (startedAt > latest ? startedAt : latest), ''),
-  );
-  const [seenAt, setSeenAt] = useDraft('planChangeSeen');
-  if (
-    !change ||
-    change.assigned ||
-    change.byId === myId ||
-    change.at === seenAt ||
-    change.at < lastTrainedAt
-  ) {
-    return null;
-  }
-  return (
-    <PlanChangeCard change={change}>
-      <Button kind="link" title="Got it" onPress={() => setSeenAt(change.at)} />
-    </PlanChangeCard>
   );
 }
 

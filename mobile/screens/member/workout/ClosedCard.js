@@ -14,7 +14,8 @@ export const ClosedCard = memo(function ClosedCard({block, exercise, units, edit
         `${done.length} of ${counted(block.sets.length, 'set')}`,
         block.supersetId && 'superset',
       )
-    : dotted(setsText(done, units), block.skipped && 'Skipped') || 'No sets';
+    : dotted(setsText(done, units), hasRecord && 'new record', block.skipped && 'Skipped') ||
+      'No sets';
   const finished = (
     <Row>
       {hasRecord && <Glyph name="trophy-outline" tone="warning" />}
@@ -24,7 +25,6 @@ export const ClosedCard = memo(function ClosedCard({block, exercise, units, edit
   return (
     <Card style={styles.card}>
       <ListRow
-        label={dotted(exercise.name, detail, hasRecord && 'new record')}
         title={exercise.name}
         detail={detail}
         right={isOpen || done.length === 0 ? undefined : finished}

@@ -21,7 +21,6 @@ function Suggestion({block, exercise, units, editor}) {
   const title = isHelp ? `Try ${weight} of help` : `Try ${weight}`;
   return (
     <Touch
-      label={title}
       style={styles.suggestion}
       onPress={() => editor.change(workout => takeSuggestion(workout, block.id, exercise, units))}>
       <Glyph name={isHelp ? 'arrow-down' : 'arrow-up'} size={18} tone="link" />

@@ -49,18 +49,18 @@ const Steppers = ({weight, reps, step, units}) => (
       kind="inset"
       grow
       title={`−${step}`}
-      label={`${step} ${units} less`}
+      label={`−${step} ${units}`}
       onPress={() => weight.step(-1)}
     />
     <Button
       kind="inset"
       grow
       title={`+${step}`}
-      label={`${step} ${units} more`}
+      label={`+${step} ${units}`}
       onPress={() => weight.step(1)}
     />
-    <Button kind="inset" grow title="−1 rep" label="One rep fewer" onPress={() => reps.step(-1)} />
-    <Button kind="inset" grow title="+1 rep" label="One rep more" onPress={() => reps.step(1)} />
+    <Button kind="inset" grow title="−1 rep" onPress={() => reps.step(-1)} />
+    <Button kind="inset" grow title="+1 rep" onPress={() => reps.step(1)} />
   </Row>
 );
 

@@ -19,18 +19,18 @@ export function WorkoutBar() {
   const rest = useAccountState(state => state.workout?.rest);
   return (
     title && (
-      <Touch
-        label="Back to workout"
-        onPress={() => navigation.navigate('Workout')}
-        style={styles.bar}>
+      <Touch onPress={() => navigation.navigate('Workout')} style={styles.bar}>
         <Glyph name="chevron-up" tone="onAction" />
-        <Fill>
-          <Text variant="row" tone="onAction" numberOfLines={1}>
+        <Fill gap={0}>
+          <Text variant="row" tone="onAction">
+            Back to workout
+          </Text>
+          <Text variant="detail" tone="onAction" numberOfLines={1}>
             {title}
           </Text>
         </Fill>
         <Text variant="row" tone="onAction" style={styles.rest}>
-          {rest ? <RestLeft rest={rest} /> : 'Resume'}
+          {rest && <RestLeft rest={rest} />}
         </Text>
       </Touch>
     )

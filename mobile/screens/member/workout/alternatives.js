@@ -31,7 +31,6 @@ function Alternatives({exercise, onPick}) {
         {alternatives.map(each => (
           <ListRow
             key={each.id}
-            label={each.name}
             title={each.name}
             detail={exerciseDetail(each, machines)}
             onPress={() => pick(each)}

@@ -116,7 +116,7 @@ export function PlanEditor({base, plan, member, limits, onChange, footer, option
       scroll={false}>
       <WeeklySets days={plan.days} />
       <ScrollView contentContainerStyle={styles.content}>
-        <Touch label={`Rename ${plan.name}`} style={styles.name} onPress={rename}>
+        <Touch accessibilityHint="Renames the plan" style={styles.name} onPress={rename}>
           <Row>
             <Fill>
               <Text variant="hero">{plan.name}</Text>

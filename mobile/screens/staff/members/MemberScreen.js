@@ -31,9 +31,10 @@ const FIRST_SHOWN = 4;
 /** A section that starts with its first few `items`. */
 function Shortened({title, items, empty, children}) {
   const [showsAll, setShowsAll] = useState(false);
+  const words = showsAll ? 'Show fewer' : `Show all ${items.length}`;
   const toggle = {
-    title: showsAll ? 'Show fewer' : `Show all ${items.length}`,
-    label: `${showsAll ? 'Show fewer' : 'Show all'} ${title.toLowerCase()}`,
+    title: words,
+    label: `${words} ${title.toLowerCase()}`,
     onPress: () => setShowsAll(!showsAll),
   };
   return (

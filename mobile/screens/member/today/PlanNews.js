@@ -1,0 +1,39 @@
+import {useEffect} from 'react';
+import {diffPlans} from '../../../../rules/planDiff.js';
+import {Button, reportingErrors} from '../../../components';
+import {useDraft} from '../../../src/hooks/useDraft';
+import {useAccountState} from '../../../src/store/AccountContext';
+import {selectActivePlan, selectHistory} from '../../../src/store/selectors';
+import {PlanChangeCard} from '../../plans/PlanChangeCard';
+
+/** All that changed since the plan that the member last saw, however many edits that took. */
+function newsOf(plan, seen) {
+  const {lastChange} = plan;
+  const changes =
+    seen?.id === plan.id ? diffPlans(seen, plan) : !lastChange.assigned && lastChange.changes;
+  return changes?.length > 0 && {...lastChange, assigned: false, changes};
+}
+
+/** Stays until the member dismisses it or trains. */
+export function PlanNews() {
+  const plan = useAccountState(selectActivePlan);
+  const myId = useAccountState(state => state.me.id);
+  const lastTrainedAt = useAccountState(state => selectHistory(state)[0]?.startedAt ?? '');
+  const [seen, setSeen] = useDraft('seenPlan');
+
+  const isUnseen = plan !== null && (seen?.id !== plan.id || seen.version !== plan.version);
+  const change = isUnseen && plan.lastChange;
+  const news = change && change.byId !== myId && change.at > lastTrainedAt && newsOf(plan, seen);
+
+  useEffect(() => {
+    if (isUnseen && !news) {
+      reportingErrors(() => setSeen(plan));
+    }
+  }, [isUnseen, news, plan, setSeen]);
+
+  return news ? (
+    <PlanChangeCard change={news}>
+      <Button kind="link" title="Got it" onPress={() => setSeen(plan)} />
+    </PlanChangeCard>
+  ) : null;
+}

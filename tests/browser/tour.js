@@ -1,0 +1,97 @@
+// Every screen and main sheet of the app, as the taps that lead to it from Today. The same tour
+// serves the accessibility check, the benchmark and the screenshots, in any gym with some history.
+import {control} from './support.js';
+
+const A_WORKOUT = / min · \d+ sets/;
+const A_RECORD = /est\. 1RM/;
+const A_MESSAGE = /^[^·]{3,}· .{12,}/;
+
+const enterNumber = page => page.getByLabel('Machine number').fill('4');
+const MACHINE = ['Scan', enterNumber, 'Open machine'];
+
+export const MEMBER_TOUR = {
+  Today: [],
+  'Other day': ['Other day'],
+  Plan: ['View plan'],
+  'Plan builder': ['Plan builder'],
+  'Own plan editor': ['Plan builder', 'Start from my current plan'],
+  'New request': ['Ask for a change'],
+  'My requests': [/^My requests/],
+  Thread: [/^My requests/, A_MESSAGE],
+  Scan: ['Scan'],
+  Machine: MACHINE,
+  'Report fault': [...MACHINE, 'Report fault'],
+  Progress: ['Progress'],
+  Records: ['Progress', 'All records'],
+  Chart: ['Progress', A_RECORD],
+  History: ['Progress', 'All workouts'],
+  'Past workout': ['Progress', A_WORKOUT],
+  Correction: ['Progress', A_WORKOUT, 'Edit workout'],
+  Settings: ['Settings'],
+};
+
+/** In order: each stop goes on from the one before, and the last leaves a finished workout. */
+export const WORKOUT_TOUR = {
+  Workout: ['Start workout'],
+  Rest: ['Log set 1'],
+  Alternatives: ['Machine busy'],
+  'Exercise menu': ['Close', 'Exercise options'],
+  'Exercise picker': ['Close', 'Add exercise'],
+  'Put aside': ['Close', 'Put workout aside'],
+  'Unticked sets': ['Back to workout', 'Finish'],
+  Summary: ['Finish anyway'],
+};
+
+const STAFF = /^Staff/;
+const REQUESTS = [STAFF, /^Requests/];
+const MEMBERS = [STAFF, /^Members/];
+const CATALOGUE = [STAFF, /^Catalogue/];
+
+/** For an admin. `memberName` has an active plan. */
+export function staffTour(memberName) {
+  const search = page => page.getByLabel('Search members').fill(memberName);
+  const member = [...MEMBERS, search, new RegExp(memberName)];
+  return {
+    Staff: [STAFF],
+    Requests: REQUESTS,
+    'Staff thread': [...REQUESTS, A_MESSAGE],
+    Members: MEMBERS,
+    Member: member,
+    'Plan editor': [...member, /Active/],
+    Templates: [...member, 'Assign a plan'],
+    Limits: [...member, 'Edit limits'],
+    Account: [...member, 'Account'],
+    'New account': [...MEMBERS, 'New account'],
+    Faults: [STAFF, /^Faults/],
+    Catalogue: CATALOGUE,
+    'QR label': [...CATALOGUE, 'QR label of Chest press'],
+    'Edit machine': [...CATALOGUE, /^Chest press/],
+    'New exercise': [...CATALOGUE, 'Exercises', 'New exercise'],
+    'Gym settings': [STAFF, /^Gym settings/],
+  };
+}
+
+/** A step is the name of a control, or a function of the page. */
+export async function follow(page, steps) {
+  for (const step of steps) {
+    await (typeof step === 'function' ? step(page) : control(page, step).click());
+  }
+}
+
+export async function reopen(page) {
+  await page.reload();
+  await page.getByText(/^Hi, /).waitFor();
+}
+
+/** Calls `look(name)` at each stop, once it has loaded. `from` brings the page to the start of each. */
+export async function takeTour(page, stops, look, from = reopen) {
+  for (const [name, steps] of Object.entries(stops)) {
+    await from(page);
+    await follow(page, steps);
+    await page.getByRole('progressbar').last().waitFor({state: 'hidden'});
+    await page.evaluate(() =>
+      Promise.allSettled(document.getAnimations().map(each => each.finished)),
+    );
+    await look(name);
+  }
+}
