@@ -47,7 +47,7 @@ export function SheetHost() {
             <View style={styles.handle} />
             <Row style={styles.heading}>
               <Fill>
-                <Text variant="title" role="heading" aria-level={2}>
+                <Text variant="title" role="heading" aria-level={2} numberOfLines={3}>
                   {sheet.title}
                 </Text>
               </Fill>

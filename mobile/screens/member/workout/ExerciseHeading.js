@@ -83,13 +83,6 @@ export const ExerciseHeading = memo(function ExerciseHeading(props) {
             {exercise.name}
           </Text>
         </Fill>
-        <Button
-          kind="link"
-          title={showsHowTo ? 'Hide' : 'How to'}
-          aria-expanded={showsHowTo}
-          style={styles.control}
-          onPress={() => setShowsHowTo(!showsHowTo)}
-        />
         <IconButton
           icon="dots-horizontal"
           label="Exercise options"
@@ -113,11 +106,23 @@ export const ExerciseHeading = memo(function ExerciseHeading(props) {
       <Hint icon="swap-horizontal" text={replaced && `Instead of ${replaced.name}`} />
       <Hint icon="whistle-outline" text={coachNote && `Coach: ${coachNote}`} />
       <Hint icon="pin-outline" text={note} />
-      {showsHowTo ? (
-        <Instructions exercise={exercise} />
-      ) : (
-        <Hint icon="alert-outline" text={isRunning && exercise.attentionPoints[0]} />
-      )}
+      <Row>
+        <Fill>
+          {showsHowTo ? (
+            <Text variant="caps">How to</Text>
+          ) : (
+            <Hint icon="alert-outline" text={exercise.attentionPoints[0]} />
+          )}
+        </Fill>
+        <Button
+          kind="link"
+          title={showsHowTo ? 'Hide' : 'How to'}
+          aria-expanded={showsHowTo}
+          style={styles.control}
+          onPress={() => setShowsHowTo(!showsHowTo)}
+        />
+      </Row>
+      {showsHowTo && <Instructions exercise={exercise} />}
     </Column>
   );
 });

@@ -44,6 +44,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: GUTTER,
+    paddingVertical: 6,
     backgroundColor: colors.action,
   },
   rest: {fontVariant: ['tabular-nums']},
