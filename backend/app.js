@@ -21,6 +21,7 @@ import {syncRoutes} from './features/sync/routes.js';
 import {tidyUpHourly} from './housekeeping.js';
 import {guardRoutes} from './http/access.js';
 import {notFound, sendJsonError} from './http/errors.js';
+import {DATA_HEADERS} from './http/headers.js';
 import {describeRoutes} from './http/openApi.js';
 import {browserBuild, serverPages} from './http/pages.js';
 
@@ -42,10 +43,9 @@ const API_ROUTES = [
 ];
 
 const API_HEADERS = {
-  'cache-control': 'no-store',
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  'strict-transport-security': 'max-age=31536000',
-  'x-content-type-options': 'nosniff',
+  ...DATA_HEADERS,
+  // By this the app tells the API's answer from that of anything in between.
+  'x-gym-training': 'api',
 };
 
 async function api(scope) {

@@ -4,16 +4,18 @@ import {Refusal, Unreachable, errorOfReply} from './errors';
 
 const TIMEOUT_MS = 15000;
 
-/** Calls resolve to the reply's body, and reject with a Refusal or with Unreachable. */
+/**
+ * Calls resolve to the body of the API's own reply, and reject with a Refusal or with Unreachable.
+ * One that `expects` another type than JSON resolves to text.
+ */
 export function createClient(options) {
   const client = axios.create({baseURL: backendUrl, timeout: TIMEOUT_MS, ...options});
   client.interceptors.response.use(
-    ({data, status, headers, config}) => {
-      if (
-        status !== 204 &&
-        !headers['content-type']?.startsWith(config.expects ?? 'application/json')
-      ) {
-        throw new Unreachable();
+    ({data, headers, config}) => {
+      // Axios hands over JSON that was cut short as text.
+      const isWhole = config.expects || typeof data === 'object';
+      if (!headers['x-gym-training'] || !isWhole) {
+        throw new Unreachable({answered: true});
       }
       return data;
     },

@@ -8,7 +8,7 @@ export class Refusal extends Error {
   }
 }
 
-/** No answer from the API, or one that means "later". `answered` tells the two apart. */
+/** No answer from the API, or one that means "later". `answered`: some reply did come. */
 export class Unreachable extends Error {
   constructor({answered = false, message} = {}) {
     super(message ?? 'No connection to your gym. Check your signal and try again.');
@@ -22,7 +22,7 @@ const meansLater = status => status === 408 || status === 429 || status >= 500;
 export function errorOfReply(response) {
   const {code, message} = response?.data?.error ?? {};
   if (!code) {
-    return new Unreachable({answered: response?.status >= 500});
+    return new Unreachable({answered: Boolean(response)});
   }
   return meansLater(response.status)
     ? new Unreachable({answered: true, message})

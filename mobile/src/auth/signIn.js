@@ -56,6 +56,9 @@ export async function completeSignIn(code, codeVerifier) {
 /** Back to Sign-in. All of the person's data stays on the phone, for them alone. */
 export async function requireSignIn(reason = null) {
   const {account} = useSignIn.getState();
+  if (!account) {
+    return;
+  }
   account.sync.stop();
   // Without a signal the server's side of the sign-in is left to expire.
   account.api.me.signOut().catch(() => {});
@@ -67,5 +70,5 @@ export async function requireSignIn(reason = null) {
 export async function signOut() {
   const {account} = useSignIn.getState();
   await requireSignIn();
-  await account.cache.erase();
+  await account?.cache.erase();
 }

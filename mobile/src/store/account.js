@@ -21,7 +21,7 @@ export async function openAccount({
   const store = createStore(() => ({...EMPTY_CACHE, me: user, online: true}));
   const disk = openDisk(durableStore);
   const cache = createCache({store, disk, settingsStore});
-  const outbox = createOutbox({store, disk, onReady: () => sync.soon()});
+  const outbox = createOutbox({store, disk, clock, onReady: () => sync.soon()});
   const sync = createSync({store, api, cache, outbox, clock});
   const training = createTraining({store, disk, outbox, clock});
   const drafts = createDrafts({store, disk});

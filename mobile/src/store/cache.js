@@ -1,5 +1,5 @@
 // The phone's copy of what the server holds. The cursor is written last, so after a kill the next
-// pull simply repeats the one that was cut short.
+// pull simply repeats the one that was cut short. A full disk holds up the writing, not the sync.
 
 const EMPTY_SECTIONS = {
   gym: null,
@@ -27,6 +27,10 @@ export const EMPTY_CACHE = {
 const isCacheKey = key => /^(cache|session)\//.test(key);
 
 export function createCache({store, disk, settingsStore}) {
+  const unwrittenCatalogue = new Set();
+  let writtenCursor = null;
+  let erased = false;
+
   const catalogueKey = name => `catalogue/${store.getState().me.id}/${name}`;
 
   const readCatalogue = name =>
@@ -35,14 +39,23 @@ export function createCache({store, disk, settingsStore}) {
       .then(JSON.parse)
       .catch(() => null);
 
+  async function writeCatalogue(name, entries) {
+    try {
+      await settingsStore.setItem(catalogueKey(name), JSON.stringify(entries));
+      unwrittenCatalogue.delete(name);
+    } catch {
+      unwrittenCatalogue.add(name);
+    }
+  }
+
   function put(name, value) {
-    disk.write(`cache/${name}`, value);
+    disk.writeWhenPossible(`cache/${name}`, value);
     store.setState({[name]: value});
   }
 
   function putSessions(changed, removedIds) {
-    changed.forEach(session => disk.write(`session/${session.clientId}`, session));
-    removedIds.forEach(clientId => disk.write(`session/${clientId}`, null));
+    changed.forEach(session => disk.writeWhenPossible(`session/${session.clientId}`, session));
+    removedIds.forEach(clientId => disk.writeWhenPossible(`session/${clientId}`, null));
     const gone = new Set([...removedIds, ...changed.map(session => session.clientId)]);
     if (gone.size > 0) {
       store.setState(({sessions}) => ({
@@ -82,6 +95,8 @@ export function createCache({store, disk, settingsStore}) {
       const isWhole = catalogue.every(Boolean) && !disk.damagedKeys.some(isCacheKey);
       if (!isWhole) {
         disk.write('cache/cursor', null);
+        disk.removeAll('damaged/cache');
+        disk.removeAll('damaged/session');
       }
       store.setState({
         ...Object.fromEntries(stored.filter(([, value]) => value !== null)),
@@ -92,10 +107,15 @@ export function createCache({store, disk, settingsStore}) {
     /** Takes in a reply of GET /sync. */
     async absorb(reply) {
       const holds = name => reply.replaced.includes(name);
-      for (const name of CATALOGUE.filter(holds)) {
-        await settingsStore.setItem(catalogueKey(name), JSON.stringify(reply[name]));
-        store.setState({[name]: reply[name]});
+      for (const name of CATALOGUE.filter(each => holds(each) || unwrittenCatalogue.has(each))) {
+        const entries = holds(name) ? reply[name] : store.getState()[name];
+        await writeCatalogue(name, entries);
+        if (erased) {
+          return;
+        }
+        store.setState({[name]: entries});
       }
+      disk.catchUp();
       const sent = new Set(reply.sessions.map(session => session.clientId));
       const outdated = holds('sessions')
         ? store.getState().sessions.filter(session => !sent.has(session.clientId))
@@ -106,12 +126,15 @@ export function createCache({store, disk, settingsStore}) {
       );
       dropSessions(reply.deletedSessions);
       SECTIONS.filter(holds).forEach(name => put(name, reply[name]));
-      if (reply.cursor !== store.getState().cursor) {
-        put('cursor', reply.cursor);
+      if (reply.cursor !== writtenCursor && unwrittenCatalogue.size === 0) {
+        writtenCursor = reply.cursor;
+        disk.writeWhenPossible('cache/cursor', reply.cursor);
       }
+      store.setState({cursor: reply.cursor});
     },
 
     async erase() {
+      erased = true;
       disk.write('cache/cursor', null);
       disk.removeAll('cache');
       disk.removeAll('session');

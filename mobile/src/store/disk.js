@@ -12,8 +12,9 @@ export class StorageFull extends Error {
 
 export function openDisk(durableStore) {
   const damagedKeys = [];
+  let backlog = [];
 
-  function write(key, value) {
+  function store(key, value) {
     try {
       if (value === null) {
         durableStore.remove(key);
@@ -23,6 +24,28 @@ export function openDisk(durableStore) {
     } catch (error) {
       throw new StorageFull(error);
     }
+  }
+
+  /** For what a person did: it is on disk when this returns, or this throws. */
+  function write(key, value) {
+    store(key, value);
+    backlog = backlog.filter(waiting => waiting.key !== key);
+  }
+
+  function catchUp() {
+    try {
+      for (; backlog.length > 0; backlog.shift()) {
+        store(backlog[0].key, backlog[0].value);
+      }
+    } catch {
+      // Still no room.
+    }
+  }
+
+  /** For what the server can tell again. On a full disk these wait for room, in their order. */
+  function writeWhenPossible(key, value) {
+    backlog.push({key, value});
+    catchUp();
   }
 
   function setAside(key, text) {
@@ -54,14 +77,19 @@ export function openDisk(durableStore) {
     );
   }
   if (format === null) {
-    write('format', FORMAT);
+    writeWhenPossible('format', FORMAT);
   }
 
   return {
     read,
     write,
+    writeWhenPossible,
+    catchUp,
     damagedKeys,
     readAll: folder => keysUnder(folder).map(read).filter(Boolean),
-    removeAll: folder => keysUnder(folder).forEach(key => write(key, null)),
+    removeAll(folder) {
+      backlog = backlog.filter(({key}) => !key.startsWith(`${folder}/`));
+      keysUnder(folder).forEach(key => write(key, null));
+    },
   };
 }

@@ -28,10 +28,8 @@ export function createTraining({store, disk, outbox, clock}) {
     const refused = lane.find(item => item.failure);
     // An edit of a refused copy takes its place and its revision, so a conflict is not overrun.
     const revision = refused?.payload.revision ?? session.revision;
-    outbox.add('session', {...session, revision, wipes: store.getState().me.wipes});
-    if (refused) {
-      lane.forEach(item => outbox.discard(item.id));
-    }
+    const payload = {...session, revision, wipes: store.getState().me.wipes};
+    outbox.add('session', payload, refused ? lane : []);
   }
 
   const editorOf = slot => ({
@@ -73,7 +71,7 @@ export function createTraining({store, disk, outbox, clock}) {
       const workout = disk.read('workout');
       store.setState({workout, correction: disk.read('correction')});
       // A kill between queueing a workout and clearing it leaves both.
-      if (workout && selectSession(store.getState(), workout.clientId)) {
+      if (workout && selectSession(store.getState(), workout.clientId) !== undefined) {
         running.discard();
       }
     },
@@ -93,20 +91,27 @@ export function createTraining({store, disk, outbox, clock}) {
     },
 
     deleteSession(clientId) {
-      const unsent = outbox.inLane(sessionLane(clientId));
-      outbox.add('sessionDeletion', {clientId});
-      unsent.forEach(item => outbox.discard(item.id));
+      outbox.add('sessionDeletion', {clientId}, outbox.inLane(sessionLane(clientId)));
     },
 
     /** Settles a correction that another phone's got ahead of. */
     settleConflict(item, keepMine) {
       const lane = outbox.inLane(item.lane);
-      const mine = lane[lane.length - 1];
-      if (keepMine) {
-        outbox.add('session', {...mine.payload, revision: item.failure.current.revision + 1});
+      // A second tap finds it settled.
+      if (lane[0]?.id !== item.id) {
+        return;
       }
-      // Newest first, so that a kill never frees a later copy from behind the refused one.
-      lane.reverse().forEach(({id}) => outbox.discard(id));
+      // Unsaved edits of this phone's copy would later pass for edits of the one that is kept.
+      if (store.getState().correction?.clientId === item.payload.clientId) {
+        keep('correction', null);
+      }
+      if (keepMine) {
+        const {resent, ...mine} = lane[lane.length - 1].payload;
+        outbox.add('session', {...mine, revision: item.failure.current.revision + 1}, lane);
+      } else {
+        // Newest first, so that a kill never frees a later copy from behind the refused one.
+        lane.reverse().forEach(({id}) => outbox.discard(id));
+      }
     },
   };
 }

@@ -6,9 +6,13 @@ import {WRITES, sessionLane} from './writes';
 export function createExchange({store, api, cache, outbox, clock, isStopped}) {
   const uploads = new Map();
 
+  /** A stopped account's storage may have been erased, or opened again by the next sign-in. */
+  const unlessStopped = call =>
+    call.finally(() => isStopped() && Promise.reject(new Unreachable()));
+
   function refused(item, refusal) {
     if (WRITES[item.kind].excuses?.(refusal, item.payload)) {
-      outbox.remove(item.id);
+      outbox.delivered(item.id);
     } else {
       outbox.fail(item.id, refusal);
     }
@@ -17,8 +21,8 @@ export function createExchange({store, api, cache, outbox, clock, isStopped}) {
   async function uploadPhoto(item) {
     const {photo, ...payload} = item.payload;
     try {
-      const {photoKey} = await api.media.upload(photo);
-      outbox.retry(item.id, {...payload, photoKey});
+      const {photoKey} = await unlessStopped(api.media.upload(photo));
+      outbox.uploaded(item.id, {...payload, photoKey});
     } catch (error) {
       if (error instanceof Refusal) {
         refused(item, error);
@@ -35,20 +39,11 @@ export function createExchange({store, api, cache, outbox, clock, isStopped}) {
     }
   }
 
-  /** A stopped account may have had its cache erased, and must not fill it again. */
-  async function unlessStopped(call) {
-    const answer = await call;
-    if (isStopped()) {
-      throw new Unreachable();
-    }
-    return answer;
-  }
-
   async function send(item) {
     const write = WRITES[item.kind];
     try {
       write.keep(await unlessStopped(write.send(item.payload, api, clock())), item.payload, cache);
-      outbox.remove(item.id);
+      outbox.delivered(item.id);
     } catch (error) {
       if (!(error instanceof Refusal)) {
         throw error;

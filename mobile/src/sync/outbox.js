@@ -1,56 +1,67 @@
-// The queue of unsent writes: `{id, position, kind, lane, payload, queuedAt, failure}`, each stored
-// on its own. An item leaves only when the server has it or the member discards it.
+// The queue of unsent writes: `{id, position, kind, lane, payload, queuedAt, failure, replaces}`,
+// each stored on its own. An item leaves only when the server has it or the member discards it.
 import {newId} from '../device/ids';
 import {WRITES} from './writes';
 
-export function createOutbox({store, disk, onReady}) {
+export function createOutbox({store, disk, clock, onReady}) {
   const items = () => store.getState().outbox;
   const inOrder = list => list.sort((a, b) => a.position - b.position);
   const without = id => items().filter(item => item.id !== id);
 
   store.setState({outbox: inOrder(disk.readAll('outbox'))});
 
-  function put(item) {
-    disk.write(`outbox/${item.id}`, item);
+  // Counted, not timed: the phone's clock may be set back.
+  let lastPosition = items()[items().length - 1]?.position ?? 0;
+
+  function put(item, write) {
+    write(`outbox/${item.id}`, item);
     store.setState({outbox: inOrder([...without(item.id), item])});
   }
 
-  function change(id, changes) {
+  function change(id, changes, write) {
     const item = items().find(each => each.id === id);
     if (item) {
-      put({...item, ...changes});
+      put({...item, ...changes}, write);
     }
   }
 
-  function remove(id) {
-    disk.write(`outbox/${id}`, null);
+  function remove(id, write = disk.write) {
+    write(`outbox/${id}`, null);
     store.setState({outbox: without(id)});
   }
+
+  // A kill may have come between storing an item and removing those that it replaces.
+  const removeReplaced = item => item.replaces.forEach(id => remove(id));
+  items().forEach(removeReplaced);
 
   const inLane = lane => items().filter(item => item.lane === lane);
 
   return {
     inLane,
-    remove,
 
-    /** A `payload.photo` is uploaded first, and sent as `photoKey`. */
-    add(kind, payload) {
-      put({
+    /**
+     * Takes the place of the `replaced` items in one step. A `payload.photo` is uploaded first, and
+     * sent as `photoKey`.
+     */
+    add(kind, payload, replaced = []) {
+      const item = {
         id: newId(),
-        // Counted, not timed: the phone's clock may be set back.
-        position: (items()[items().length - 1]?.position ?? 0) + 1,
+        position: ++lastPosition,
         kind,
         lane: WRITES[kind].lane(payload),
         payload,
-        queuedAt: new Date().toISOString(),
+        queuedAt: new Date(clock()).toISOString(),
         failure: null,
-      });
+        replaces: replaced.map(({id}) => id),
+      };
+      put(item, disk.write);
+      removeReplaced(item);
       onReady();
     },
 
     /** Sends a refused item again, with an edited payload if one is given. */
     retry(id, payload) {
-      change(id, {failure: null, ...(payload && {payload})});
+      change(id, {failure: null, ...(payload && {payload})}, disk.write);
       onReady();
     },
 
@@ -65,7 +76,14 @@ export function createOutbox({store, disk, onReady}) {
       onReady();
     },
 
-    fail: (id, {code, message, current}) => change(id, {failure: {code, message, current}}),
+    // What the server answered. If a full disk never takes it, the item is only sent once more.
+    delivered: id => remove(id, disk.writeWhenPossible),
+    fail: (id, {code, message, current}) =>
+      change(id, {failure: {code, message, current}}, disk.writeWhenPossible),
+    uploaded(id, payload) {
+      change(id, {payload}, disk.writeWhenPossible);
+      onReady();
+    },
 
     /** The first item of each lane unless it was refused, workouts first. */
     sendable() {

@@ -4,15 +4,10 @@
 //   keep     puts the server's answer in the cache
 //   excuses  refusals that need nobody's attention
 //   opensLane  the writes behind it can't be sent without it, so they are discarded with it
-import {Unreachable} from '../api/errors';
 
 export const sessionLane = clientId => `session/${clientId}`;
 
 function keepSession(stored, {clientId}, cache) {
-  // Only the server naming this very workout lets it leave the queue.
-  if (stored.clientId !== clientId) {
-    throw new Unreachable();
-  }
   if (stored.deleted) {
     cache.dropSessions([clientId]);
   } else {
@@ -20,7 +15,11 @@ function keepSession(stored, {clientId}, cache) {
   }
 }
 
-const onSession = {lane: ({clientId}) => sessionLane(clientId), keep: keepSession, goesFirst: true};
+const onSession = {
+  lane: ({clientId}) => sessionLane(clientId),
+  keep: keepSession,
+  goesFirst: true,
+};
 const keepRequest = (request, _, cache) => cache.putInList('changeRequests', request);
 const onFault = {
   lane: ({clientId}) => `fault/${clientId}`,
