@@ -5,12 +5,17 @@ import {idSchema, nameSchema} from '../rules/schemas/fields.js';
 import {ROLE_NAMES} from '../rules/vocabulary.js';
 import {
   databaseOf,
+  folderSchema,
+  hostSchema,
   parsedBy,
   portSchema,
   proxiesSchema,
   timeZoneSchema,
 } from './commands/options.js';
 import {version} from './version.js';
+
+// The database and its backups are for their owner's eyes only.
+process.umask(0o077);
 
 const program = new Command('gym-training')
   .description("The server of Gym Training Workout, and the tools to run a gym's data.")
@@ -26,7 +31,7 @@ function command(usage, description, load, dataDir = 'data') {
   return program
     .command(usage)
     .description(description)
-    .option('--data <dir>', 'the folder of the embedded database', dataDir)
+    .option('--data <dir>', 'the folder of the embedded database', parsedBy(folderSchema), dataDir)
     .action(async function run() {
       const {data, ...options} = this.opts();
       const result = await (await load())({...databaseOf(data), ...options, file: this.args[0]});
@@ -57,7 +62,7 @@ command(
 
 command('serve', 'Run the server', from('serve', 'serve'))
   .addOption(port())
-  .option('--host <host>', 'the address to listen on', '127.0.0.1')
+  .option('--host <host>', 'the address to listen on', parsedBy(hostSchema), '127.0.0.1')
   .option(
     '--trust-proxy <addresses>',
     'the proxies in front, as IP addresses or ranges with commas between',
@@ -117,7 +122,7 @@ command(
 
 command(
   'mark-restored',
-  'After restoring PostgreSQL, have phones send their newer workouts again',
+  'After restoring PostgreSQL, end all sign-ins and have phones send their workouts again',
   from('backups', 'markRestoredCommand'),
 );
 

@@ -31,4 +31,4 @@ as_owner initdb data --username postgres --auth trust --encoding UTF8 --no-local
 as_owner pg_ctl start --pgdata data --log log --silent \
   --options "-c listen_addresses='' -c unix_socket_directories=$cluster -c port=5432 -c max_connections=300"
 
-TEST_DATABASE_URL="postgres://postgres@localhost:5432/postgres?host=$cluster" "$@"
+TEST_DATABASE_URL="postgres:///postgres?host=$cluster&port=5432&user=postgres" "$@"

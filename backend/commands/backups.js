@@ -1,6 +1,8 @@
 import path from 'node:path';
 import {backUp, restore} from '../database/backup.js';
+import {currentTime} from '../database/columns.js';
 import {writeOnce} from '../database/connection.js';
+import {searchGyms} from '../features/gym/gyms.js';
 import {markRestored} from '../features/sync/restore.js';
 
 const onEmbeddedDatabase =
@@ -20,6 +22,11 @@ export const backUpCommand = onEmbeddedDatabase(backUp);
 export const restoreCommand = onEmbeddedDatabase(restore);
 
 export async function markRestoredCommand(config) {
-  await writeOnce(config, markRestored);
+  await writeOnce(config, async trx => {
+    if ((await searchGyms(trx, '')).length === 0) {
+      throw new Error('This database holds no gym. Check DATABASE_URL or --data.');
+    }
+    await markRestored(trx, currentTime());
+  });
   return {restored: true};
 }

@@ -1,3 +1,4 @@
+import {existsSync, statSync} from 'node:fs';
 import path from 'node:path';
 import {InvalidArgumentError} from 'commander';
 import {z} from 'zod';
@@ -10,6 +11,17 @@ export const parsedBy = schema => text => {
   }
   return data;
 };
+
+// An unset shell variable gives an empty value, which would mean "here" or "every address".
+export const folderSchema = z
+  .string()
+  .min(1, 'Name a folder.')
+  .refine(
+    folder => !existsSync(folder) || statSync(folder).isDirectory(),
+    'This is a file, not a folder.',
+  );
+
+export const hostSchema = z.string().trim().min(1, 'Give an address, such as 127.0.0.1.');
 
 export const portSchema = z
   .string()

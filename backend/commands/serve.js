@@ -16,8 +16,15 @@ const LISTEN_PROBLEMS = {
 
 /** Finishes the requests under way, then lets the process end. */
 function drainOnSignal(app) {
+  const sockets = new Set();
+  app.server.on('connection', socket =>
+    sockets.add(socket.on('close', () => sockets.delete(socket))),
+  );
+
   function drain() {
     app.log.info('stopping');
+    // Browsers open connections ahead of need, and Node does not count those as idle.
+    [...sockets].filter(socket => socket.bytesRead === 0).forEach(socket => socket.destroy());
     // A kept-alive connection turns idle only once its request has been answered.
     setInterval(() => app.server.closeIdleConnections(), 50).unref();
     setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT_MS).unref();

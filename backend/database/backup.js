@@ -1,17 +1,25 @@
-import {chmod, copyFile, readdir, rename, rm} from 'node:fs/promises';
-import {existsSync} from 'node:fs';
+import {existsSync, statSync} from 'node:fs';
+import {chmod, copyFile, open, readdir, rename, rm} from 'node:fs/promises';
+import {dirname} from 'node:path';
 import Database from 'better-sqlite3';
 import {markRestored} from '../features/sync/restore.js';
+import {currentTime} from './columns.js';
 import {databaseFile, makeDataDir, migrate} from './connection.js';
 import {connectSqlite} from './sqlite.js';
 
-/** The file appears whole or not at all. */
+async function flush(path) {
+  const handle = await open(path);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** The file appears whole or not at all, and outlasts a power cut. */
 async function createFile(file, fill) {
   const unfinished = `${file}.${process.pid}.unfinished`;
   try {
     await fill(unfinished);
-    await chmod(unfinished, 0o600);
+    await flush(unfinished);
     await rename(unfinished, file);
+    await flush(dirname(file));
   } finally {
     await rm(unfinished, {force: true});
   }
@@ -34,6 +42,9 @@ export async function backUp(dataDir, file) {
   if (existsSync(file)) {
     throw new Error(`${file} already exists. Choose another name.`);
   }
+  if (!existsSync(dirname(file))) {
+    throw new Error(`The folder ${dirname(file)} does not exist.`);
+  }
   await createFile(file, copy =>
     withFile(databaseFile(dataDir), sqlite => sqlite.prepare('vacuum into ?').run(copy)),
   );
@@ -53,8 +64,8 @@ function isSoundBackup(file) {
 }
 
 export async function restore(dataDir, file) {
-  if (!existsSync(file)) {
-    throw new Error(`${file} does not exist.`);
+  if (!statSync(file, {throwIfNoEntry: false})?.isFile()) {
+    throw new Error(`There is no file ${file}.`);
   }
   makeDataDir(dataDir);
   if ((await readdir(dataDir)).length > 0) {
@@ -69,7 +80,7 @@ export async function restore(dataDir, file) {
     const {db, write} = connectSqlite(copy);
     try {
       await migrate(db);
-      await write(markRestored);
+      await write(trx => markRestored(trx, currentTime()));
     } finally {
       await db.destroy();
     }

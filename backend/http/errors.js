@@ -1,4 +1,5 @@
 import {MAX_BODY_BYTES, MAX_PHOTO_BYTES} from '../../rules/sizeLimits.js';
+import {DATA_HEADERS} from './headers.js';
 
 /** A "no" with a message fit for people. `extra` is sent beside `error`. */
 export class Refusal extends Error {
@@ -22,12 +23,16 @@ export function found(value, what) {
 
 const megabytes = bytes => `${bytes / 1024 / 1024} MB`;
 
+export const photoTooLarge = () =>
+  new Refusal(413, 'too_large', `A photo can be at most ${megabytes(MAX_PHOTO_BYTES)}.`);
+
 const FRAMEWORK_REFUSALS = {
   FST_ERR_CTP_BODY_TOO_LARGE: [
     'too_large',
     `A request can be at most ${megabytes(MAX_BODY_BYTES)}.`,
   ],
-  FST_REQ_FILE_TOO_LARGE: ['too_large', `A photo can be at most ${megabytes(MAX_PHOTO_BYTES)}.`],
+  FST_ERR_BAD_URL: ['invalid', 'This is not a valid address.'],
+  FST_ERR_MAX_PARAM_LENGTH: ['invalid', 'This address is too long.'],
   FST_ERR_CTP_INVALID_JSON_BODY: ['invalid', 'The body is not valid JSON.'],
 };
 
@@ -70,6 +75,7 @@ export const handleErrors = send => (error, request, reply) => {
 
 export const sendJsonError = handleErrors((reply, {code, message, field, extra}) =>
   reply
+    .headers(DATA_HEADERS)
     .type('application/json')
     .send({error: {code, message, field: field || undefined}, ...extra}),
 );

@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {version} from '../version.js';
 import {PUBLIC} from './access.js';
+import {DATA_HEADERS} from './headers.js';
 
 function describe(document) {
   const {schema, url} = jsonSchemaTransform(document);
@@ -20,7 +21,9 @@ export async function describeRoutes(app) {
     },
     transform: describe,
   });
-  app.get('/openapi.json', {config: PUBLIC, schema: {summary: 'This description'}}, async () =>
-    app.swagger(),
+  app.get(
+    '/openapi.json',
+    {config: PUBLIC, schema: {summary: 'This description'}},
+    (_request, reply) => reply.headers(DATA_HEADERS).send(app.swagger()),
   );
 }

@@ -5,6 +5,7 @@ import serveFiles from '@fastify/static';
 import {Eta} from 'eta';
 import {makeRoutesPublic} from './access.js';
 import {handleErrors} from './errors.js';
+import {HTTPS_ONLY_SECONDS} from './headers.js';
 
 const folder = name => fileURLToPath(new URL(`../${name}`, import.meta.url));
 
@@ -42,7 +43,11 @@ const CACHING = {assets: 'public, max-age=31536000, immutable', fonts: 'public, 
 
 function openToBrowsers(scope, directives) {
   makeRoutesPublic(scope);
-  return scope.register(helmet, {contentSecurityPolicy: {useDefaults: false, directives}});
+  return scope.register(helmet, {
+    contentSecurityPolicy: {useDefaults: false, directives},
+    // The gym's other sites are not this server's to decide for.
+    strictTransportSecurity: {maxAge: HTTPS_ONLY_SECONDS, includeSubDomains: false},
+  });
 }
 
 export const sendPage = (reply, template, data) =>

@@ -1,15 +1,15 @@
 // These commands are for the embedded database, so this file always uses SQLite.
 import assert from 'node:assert/strict';
-import {readdirSync, writeFileSync} from 'node:fs';
+import {readdirSync, statSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
-import sharp from 'sharp';
 import {buildApp} from '../app.js';
-import {photoForm, workout} from './support/bodies.js';
+import {databaseFile} from '../database/connection.js';
+import {photoForm, samplePhoto, workout} from './support/bodies.js';
 import {runCommand} from './support/cli.js';
 import {scratchFolder} from './support/database.js';
 import {addGym, clientOf} from './support/server.js';
-import {activate} from './support/signIn.js';
+import {activate, signIn} from './support/signIn.js';
 
 const emptyFolder = () => ({dataDir: scratchFolder()});
 const errorOf = async (...command) => (await runCommand(...command)).stderr;
@@ -20,26 +20,22 @@ test('a backup made while serving restores the data and photos, and phones carry
   const app = await buildApp(live);
   t.after(() => app.close());
   const gym = await addGym(app);
-  const phone = await activate(app, await gym.addMember());
+  const member = await gym.addMember();
+  const phone = await activate(app, member);
   const bench = gym.exerciseId('Bench press');
   const before = await phone.post('/sessions', workout([[bench, 80, 5]]));
-  const png = await sharp({create: {width: 8, height: 8, channels: 3, background: 'red'}})
-    .png()
-    .toBuffer();
-  const photoPath = `/media/${(await phone.post('/media', photoForm(png))).photoKey}`;
+  const photoPath = `/media/${(await phone.post('/media', photoForm(await samplePhoto()))).photoKey}`;
 
   assert.equal(await errorOf(live, 'backup', file), '');
   const since = await phone.post('/sessions', workout([[bench, 90, 5]]));
   const {cursor, records} = await phone.sync();
-  const {refreshToken} = await phone.post('/auth/refresh', {refreshToken: phone.refreshToken});
 
   assert.match(await errorOf(live, 'backup', file), /already exists/);
   assert.match(await errorOf(live, 'restore', file), /not empty/);
   assert.equal(await errorOf(spare, 'restore', file), '');
   const restoredApp = await buildApp(spare);
   t.after(() => restoredApp.close());
-  const {accessToken} = await clientOf(restoredApp).post('/auth/refresh', {refreshToken});
-  const samePhone = clientOf(restoredApp, accessToken);
+  const samePhone = await signIn(restoredApp, member);
 
   const {restored, sessions} = await samePhone.sync(cursor);
   assert.deepEqual([restored, sessions], [true, [before]]);
@@ -50,6 +46,29 @@ test('a backup made while serving restores the data and photos, and phones carry
   await samePhone.post('/sessions', before);
   await samePhone.post('/sessions', since);
   assert.deepEqual((await samePhone.sync()).records, records);
+});
+
+test('a restore brings back no sign-in, link or code', async t => {
+  const [live, spare] = [emptyFolder(), emptyFolder()];
+  const file = path.join(scratchFolder(), 'gym.backup');
+  const app = await buildApp(live);
+  t.after(() => app.close());
+  const gym = await addGym(app);
+  const invited = await gym.addMember();
+  const {refreshToken, accessToken} = await activate(app, await gym.addMember());
+  const labels = await gym.coach.post('/labels');
+  assert.equal(await errorOf(live, 'backup', file), '');
+  assert.equal(await errorOf(spare, 'restore', file), '');
+  const modes = [file, databaseFile(spare.dataDir)].map(each => statSync(each).mode % 0o1000);
+  assert.deepEqual(modes, [0o600, 0o600]);
+
+  const restoredApp = await buildApp(spare);
+  t.after(() => restoredApp.close());
+  const phone = clientOf(restoredApp, accessToken);
+  assert.equal((await phone.refused('GET', '/sync')).status, 401);
+  assert.equal((await phone.refused('POST', '/auth/refresh', {refreshToken})).status, 401);
+  assert.equal((await phone.send('GET', labels.path)).statusCode, 404);
+  await assert.rejects(activate(restoredApp, invited), /used or has expired/);
 });
 
 test('a file that is no backup leaves the folder empty, and an empty folder gives no backup', async () => {

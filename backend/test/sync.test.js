@@ -4,6 +4,7 @@ import {DAY_MS} from '../../rules/weeks.js';
 import {markRestored} from '../features/sync/restore.js';
 import {daysAgo, recordOf, report, saying, workout} from './support/bodies.js';
 import {startServer} from './support/server.js';
+import {activate, signIn} from './support/signIn.js';
 
 const {app, gym} = await startServer();
 const bench = gym.exerciseId('Bench press');
@@ -105,9 +106,10 @@ test("a cursor is stale when it is nonsense, someone else's, from another role o
 });
 
 test('a restore is announced to each phone once', async () => {
-  const member = await gym.addMember();
-  const {cursor} = await member.sync();
-  await app.write(markRestored);
+  const account = await gym.addMember();
+  const {cursor} = await (await activate(app, account)).sync();
+  await app.write(trx => markRestored(trx, daysAgo(0)));
+  const member = await signIn(app, account);
   const reply = await member.sync(cursor);
   assert.deepEqual([reply.restored, reply.replaced.length], [true, SECTION_COUNT]);
   assert.equal((await member.sync(reply.cursor)).restored, undefined);

@@ -3,6 +3,7 @@ import {searchKey} from '../../../rules/search.js';
 import {Refusal} from '../../http/errors.js';
 import {activationHashOf, newActivation} from '../auth/activationCodes.js';
 import {signOutEverywhere} from '../auth/signIns.js';
+import {forgetAttempts} from '../auth/throttle.js';
 import {deletePhotosOf} from '../media/photos.js';
 import {logsBeginAt} from '../sessions/earlier.js';
 import {raised, touchGym} from '../sync/revisions.js';
@@ -38,6 +39,7 @@ export async function offerActivation(trx, account, now) {
     activationHash: activationHashOf(activation.activationCode),
     activationExpiresAt: activation.activationExpiresAt,
   });
+  await forgetAttempts(trx, user);
   return {...userView(user), ...activation};
 }
 

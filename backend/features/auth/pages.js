@@ -42,6 +42,8 @@ const DEMO_FORM = {
 /** The app's request rides along in each form, so the pages need no cookie. */
 export async function signInPages(app) {
   const {demoGymId} = app.settings;
+  // What was typed is shown again, so it must be a form's text and not any JSON.
+  app.removeAllContentTypeParsers();
   await app.register(formBody);
 
   function showForm(reply, template, {gym, attempt, typed = {}, errors = {}}) {

@@ -82,7 +82,7 @@ export async function refreshSignIn(trx, refreshToken, seconds, now) {
     return null;
   }
   const hash = digest(refreshToken);
-  const known = fromJson(signIn.successorHashes) ?? [hash];
+  const known = fromJson(signIn.successorHashes);
   const isRepeat = hash === signIn.lastUsedHash;
   if (!isRepeat && !known.includes(hash)) {
     await endSignIn(trx, refreshToken);
@@ -92,8 +92,16 @@ export async function refreshSignIn(trx, refreshToken, seconds, now) {
   return issueTokens(trx, next, seconds, now);
 }
 
+const WAYS_IN = ['tickets', 'signIns', 'accessTokens'];
+
 export async function signOutEverywhere(trx, userId) {
-  for (const table of ['tickets', 'signIns', 'accessTokens']) {
+  for (const table of WAYS_IN) {
     await trx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+}
+
+export async function signEveryoneOut(trx) {
+  for (const table of WAYS_IN) {
+    await trx.deleteFrom(table).execute();
   }
 }

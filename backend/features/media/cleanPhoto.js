@@ -2,7 +2,9 @@ import sharp from 'sharp';
 import {MAX_PHOTO_PIXELS, PHOTO_SIDE} from '../../../rules/sizeLimits.js';
 import {Refusal} from '../../http/errors.js';
 
-const FORMATS = ['jpeg', 'png', 'webp'];
+// No other decoder gets to look at an upload, not even at its header.
+sharp.block({operation: ['VipsForeignLoad']});
+sharp.unblock({operation: ['Jpeg', 'Png', 'Webp'].map(format => `VipsForeignLoad${format}Buffer`)});
 
 // No photo is read twice, so a cache would only hold memory.
 sharp.cache(false);
@@ -17,10 +19,7 @@ export async function cleanPhoto(bytes) {
     refuseAsNoPhoto();
   }
   const image = sharp(bytes, {limitInputPixels: false, failOn: 'error'});
-  const {format, width, height} = await image.metadata().catch(refuseAsNoPhoto);
-  if (!FORMATS.includes(format)) {
-    refuseAsNoPhoto();
-  }
+  const {width, height} = await image.metadata().catch(refuseAsNoPhoto);
   if (width * height > MAX_PHOTO_PIXELS) {
     throw new Refusal(
       413,

@@ -3,16 +3,21 @@ import {z} from 'zod';
 import {idSchema} from '../../../rules/schemas/fields.js';
 import {MAX_PHOTO_BYTES} from '../../../rules/sizeLimits.js';
 import {currentTime} from '../../database/columns.js';
-import {found, Refusal} from '../../http/errors.js';
+import {found, photoTooLarge, Refusal} from '../../http/errors.js';
 import {cleanPhoto} from './cleanPhoto.js';
 import {addPhoto, findPhoto} from './photos.js';
 
+const FORM_OVERHEAD_BYTES = 16 * 1024;
+
 async function uploadedBytes(request) {
+  if (request.headers['content-length'] > MAX_PHOTO_BYTES + FORM_OVERHEAD_BYTES) {
+    throw photoTooLarge();
+  }
   try {
     return await (await request.file()).toBuffer();
   } catch (error) {
-    throw error.statusCode === 413
-      ? error
+    throw error.code === 'FST_REQ_FILE_TOO_LARGE'
+      ? photoTooLarge()
       : new Refusal(400, 'invalid', 'Send the photo as a multipart form with one file.');
   }
 }

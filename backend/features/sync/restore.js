@@ -1,10 +1,18 @@
 import {randomBytes} from 'node:crypto';
+import {signEveryoneOut} from '../auth/signIns.js';
 
 export const newEpoch = () => randomBytes(4).toString('hex');
 
-/** Tells every phone that the database has gone back in time, and keeps them signed in. */
-export async function markRestored(trx) {
+/**
+ * Tells every phone that the database has gone back in time. A backup can't know which of its
+ * sign-ins were ended or which codes were used afterwards, so none of them works any more.
+ */
+export async function markRestored(trx, now) {
+  await trx
+    .updateTable('users')
+    .set({activationExpiresAt: now})
+    .where('activationHash', 'is not', null)
+    .execute();
   await trx.updateTable('gyms').set({epoch: newEpoch()}).execute();
-  // Phones hold refresh tokens newer than the backup. Each sign-in takes the next one it is shown.
-  await trx.updateTable('signIns').set({lastUsedHash: null, successorHashes: null}).execute();
+  await signEveryoneOut(trx);
 }

@@ -50,20 +50,22 @@ export function clientOf(app, token) {
   };
 }
 
+export const addPersonTo = (app, gymId, role, displayName = `Test ${role}`) =>
+  app.write(async trx => {
+    const now = currentTime();
+    const email = `${randomUUID()}@test.example`;
+    const user = await issueAccount(trx, gymId, {email, displayName, role}, now);
+    const token = await issueAccessToken(trx, {userId: user.id, seconds: TOKEN_SECONDS}, now);
+    return {...user, token, ...clientOf(app, token)};
+  });
+
 /** A gym with the starter catalogue, an admin and a coach. */
 export async function addGym(app, details) {
   const gym = await app.write(trx =>
     addStarterGym(trx, {name: 'Iron Works', timeZone: 'Europe/Berlin', ...details}),
   );
 
-  const addPerson = (role, displayName = `Test ${role}`) =>
-    app.write(async trx => {
-      const now = currentTime();
-      const email = `${randomUUID()}@test.example`;
-      const user = await issueAccount(trx, gym.id, {email, displayName, role}, now);
-      const token = await issueAccessToken(trx, {userId: user.id, seconds: TOKEN_SECONDS}, now);
-      return {...user, token, ...clientOf(app, token)};
-    });
+  const addPerson = (role, displayName) => addPersonTo(app, gym.id, role, displayName);
 
   const admin = await addPerson('admin');
   const {exercises, machines} = await admin.sync();
@@ -80,12 +82,17 @@ export async function addGym(app, details) {
 }
 
 /** The real app on a database of its own, until the test file ends. */
-export async function startServer(settings) {
+export async function startEmptyServer(settings) {
   const {config, drop} = await freshDatabase();
   const app = await buildApp({...config, ...settings});
   after(async () => {
     await app.close();
     await drop();
   });
+  return {app, config};
+}
+
+export async function startServer(settings) {
+  const {app, config} = await startEmptyServer(settings);
   return {app, config, gym: await addGym(app)};
 }
