@@ -71,7 +71,12 @@ function logRequest(request, reply, done) {
   if (request.log.isLevelEnabled(level)) {
     const {url: route} = request.routeOptions;
     const ms = Math.round(reply.elapsedTime);
-    request.log[level]({method, route, status, ms, userId: actor?.id, ip: request.ip}, 'request');
+    // After a restore, this tells which accounts to erase or reset again.
+    const id = status < 400 ? request.params.id : undefined;
+    request.log[level](
+      {method, route, id, status, ms, userId: actor?.id, ip: request.ip},
+      'request',
+    );
   }
   done();
 }

@@ -168,6 +168,9 @@ test('logs hold no secret and no words, even when a write fails; the database ho
     'content-type': 'application/json',
   });
   await phone.send('GET', '/private/%zz');
+  const erased = await gym.addMember();
+  await clientOf(server, gym.admin.token).delete(`/accounts/${erased.id}`);
+  await phone.send('GET', '/members/private');
   const stored = JSON.stringify(await contentsOf(app.db));
 
   await sql`alter table "stickyNotes" rename to "gone"`.execute(app.db);
@@ -183,6 +186,7 @@ test('logs hold no secret and no words, even when a write fails; the database ho
     .split('\n')
     .map(line => JSON.parse(line));
   assert.ok(lines.some(line => line.route === '/change-requests' && line.ip === '203.0.113.7'));
+  assert.ok(lines.some(line => line.method === 'DELETE' && line.id === erased.id));
   assert.ok(lines.some(line => line.msg === 'request failed'));
   const tokens = [phone, renewed].flatMap(each => [
     each.accessToken,

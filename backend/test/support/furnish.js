@@ -53,7 +53,7 @@ async function furnishPerson(person, coach, {exerciseId, machineId}, secret) {
 }
 
 /**
- * `roles` gives a role for each name. → `{id, secret, ids, people}`. The gym's `ids` name what all
+ * `roles` gives a role for each name. → `{id, secret, ids, founder, people}`. The gym's `ids` name what all
  * its people share, and a person's `ids` what is their own.
  */
 export async function furnishGym(app, name, roles) {
@@ -96,5 +96,5 @@ export async function furnishGym(app, name, roles) {
     // The first pull awards trophies, after which a pull writes nothing.
     await person.sync();
   }
-  return {id, secret, ids, people};
+  return {id, secret, ids, founder, people};
 }
