@@ -1,10 +1,11 @@
 // Replies put together from JSON text that is stored ready to send.
 
-export const jsonList = texts => `[${texts.join(',')}]`;
+// `join` would copy the text at each level. Strings that are added up are copied once, when sent.
+const withCommas = texts => texts.reduce((all, text) => (all ? `${all},${text}` : text), '');
+
+export const jsonList = texts => `[${withCommas(texts)}]`;
 
 export const jsonObject = textsByKey =>
-  `{${Object.entries(textsByKey)
-    .map(([key, text]) => `"${key}":${text}`)
-    .join(',')}}`;
+  `{${withCommas(Object.entries(textsByKey).map(([key, text]) => `"${key}":${text}`))}}`;
 
 export const sendJson = (reply, text) => reply.type('application/json; charset=utf-8').send(text);

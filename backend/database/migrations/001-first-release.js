@@ -219,8 +219,9 @@ create table "requestMessages" (
 create index "requestMessagesByAuthor" on "requestMessages" ("authorId");`;
 
 // A session's "json" is the workout with all its sets, ready to send. A deleted session keeps
-// only its key. "setLogs" indexes the work sets by exercise, and follows from the sessions, as
-// do "personalRecords" and "earlierSummaries".
+// only its key. A row of "setLogs" holds a session's work sets of one exercise, and their best
+// value for each kind of record. It follows from the sessions, as do "personalRecords" and
+// "earlierSummaries".
 const TRAINING = `
 create table "sessions" (
   "memberId" uuid not null references "users" on delete cascade,
@@ -239,10 +240,12 @@ create table "setLogs" (
   "exerciseId" uuid not null,
   "startedAt" text not null,
   "sessionClientId" uuid not null,
-  "position" integer not null,
-  "reps" integer not null,
-  "grams" integer not null,
-  primary key ("memberId", "exerciseId", "startedAt", "sessionClientId", "position")
+  "sets" text not null,
+  "max_weight" double precision not null,
+  "est_1rm" double precision not null,
+  "max_volume_set" double precision not null,
+  "max_reps" double precision not null,
+  primary key ("memberId", "exerciseId", "startedAt", "sessionClientId")
 ) CLUSTERED;
 
 create table "personalRecords" (

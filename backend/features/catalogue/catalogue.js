@@ -17,18 +17,24 @@ export const exerciseView = row => ({
   active: Boolean(row.active),
 });
 
-/** `(db, actor)` → the gym's machines and exercises, as Maps by id and as JSON text */
-export const catalogueOf = cachedPerGym('catalogueRev', async (db, gymId) => {
-  const all = (table, order) =>
-    db.selectFrom(table).selectAll().where('gymId', '=', gymId).orderBy(order).execute();
-  const machines = (await all('machines', 'number')).map(machineView);
-  const exercises = (await all('exercises', 'id')).map(exerciseView);
-  return {
-    machines: byId(machines),
-    exercises: byId(exercises),
-    machinesJson: JSON.stringify(machines),
-    exercisesJson: JSON.stringify(exercises),
-  };
+const rowsOf = (db, table, gymId, order) =>
+  db.selectFrom(table).selectAll().where('gymId', '=', gymId).orderBy(order).execute();
+
+/** The part of the catalogue that is quick to load again after each of a coach's edits. */
+export const machinesOf = cachedPerGym('catalogueRev', async (db, gymId) => {
+  const machines = (await rowsOf(db, 'machines', gymId, 'number')).map(machineView);
+  return {machines: byId(machines), machinesJson: JSON.stringify(machines)};
+});
+
+const exercisesOf = cachedPerGym('catalogueRev', async (db, gymId) => {
+  const exercises = (await rowsOf(db, 'exercises', gymId, 'id')).map(exerciseView);
+  return {exercises: byId(exercises), exercisesJson: JSON.stringify(exercises)};
+});
+
+/** → the gym's machines and exercises, as Maps by id and as JSON text */
+export const catalogueOf = async (db, actor) => ({
+  ...(await machinesOf(db, actor)),
+  ...(await exercisesOf(db, actor)),
 });
 
 // Retired entries pass: what was planned, trained or queued before must still be taken.

@@ -7,7 +7,7 @@ import {
 import {STAFF} from '../../http/access.js';
 import {idParams} from '../../http/params.js';
 import {requirePhoto} from '../media/photos.js';
-import {catalogueOf, requireMachines} from './catalogue.js';
+import {machinesOf, requireMachines} from './catalogue.js';
 import {saveExercise, saveMachine} from './writes.js';
 
 export async function catalogueRoutes(app) {
@@ -18,7 +18,7 @@ export async function catalogueRoutes(app) {
     });
 
   async function storeExercise({actor, params, body}) {
-    requireMachines(await catalogueOf(app.db, actor), [body.machineId]);
+    requireMachines(await machinesOf(app.db, actor), [body.machineId]);
     return app.write(trx => saveExercise(trx, {gymId: actor.gymId, id: params.id}, body));
   }
 

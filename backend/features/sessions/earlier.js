@@ -6,7 +6,8 @@ import {fromInserted} from '../../database/columns.js';
 import {prepared} from '../../database/prepared.js';
 import {found} from '../../http/errors.js';
 import {lockUser, touchUser} from '../sync/revisions.js';
-import {liveSessionsOf, parseSessions} from './queries.js';
+import {liveSessionsOf, parseSessions, sessionsByClientIds} from './queries.js';
+import {exerciseIdsOf, standoutLogs} from './setLogs.js';
 
 const LOG_DAYS = 90;
 
@@ -50,14 +51,13 @@ function storeSummary(trx, memberId, added, summarySoFar) {
     .execute();
 }
 
-const sessionsBefore = (db, memberId, before) =>
-  liveSessionsOf(db, memberId).select('json').where('startedAt', '<', before);
-
 async function rollForward(trx, memberId, before) {
   const {earlierBefore} = await lockUser(trx, memberId);
   if (earlierBefore < before) {
-    const aged = await sessionsBefore(trx, memberId, before)
+    const aged = await liveSessionsOf(trx, memberId)
+      .select('json')
       .where('startedAt', '>=', earlierBefore)
+      .where('startedAt', '<', before)
       .execute();
     await storeSummary(trx, memberId, parseSessions(aged), await readEarlier(trx, memberId));
     await trx
@@ -80,7 +80,20 @@ const drawsOn = (summary, {clientId}) =>
   summary.records.some(record => record.sessionClientId === clientId) ||
   summary.sessions.some(session => session.clientId === clientId);
 
-/** Call once a session's row has gone from `previous` to `next`; either may be null. */
+/** Takes a session out of the summary. The index of sets knows which others may take its place. */
+async function replaceInSummary(trx, {id: memberId, earlierBefore}, summary, previous, next) {
+  const clientIds = new Set([previous, ...summary.sessions].map(session => session.clientId));
+  for (const exerciseId of exerciseIdsOf(previous, next)) {
+    const logs = await standoutLogs(trx, {memberId, exerciseId, before: earlierBefore});
+    logs.forEach(log => clientIds.add(log.sessionClientId));
+  }
+  const rows = await sessionsByClientIds(trx, memberId, [...clientIds]);
+  const sessions = parseSessions(rows).filter(session => session.startedAt < earlierBefore);
+  const records = summary.records.filter(record => record.sessionClientId !== previous.clientId);
+  await storeSummary(trx, memberId, sessions, {records, sessions: []});
+}
+
+/** Call once a session's row and sets have gone from `previous` to `next`; either may be null. */
 export async function updateEarlier(trx, member, previous, next) {
   const isEarlier = session => Boolean(session) && session.startedAt < member.earlierBefore;
   if (!isEarlier(previous) && !isEarlier(next)) {
@@ -88,8 +101,7 @@ export async function updateEarlier(trx, member, previous, next) {
   }
   const summary = await readEarlier(trx, member.id);
   if (isEarlier(previous) && drawsOn(summary, previous)) {
-    const all = await sessionsBefore(trx, member.id, member.earlierBefore).execute();
-    await storeSummary(trx, member.id, parseSessions(all));
+    await replaceInSummary(trx, member, summary, previous, next);
   } else if (isEarlier(next)) {
     await storeSummary(trx, member.id, [next], summary);
   }

@@ -20,6 +20,13 @@ export async function findStoredSession(db, memberId, clientId) {
   return row && {...row, session: fromJson(row.json)};
 }
 
+export const sessionsByClientIds = (db, memberId, clientIds) =>
+  sessionsOf(db, memberId)
+    .select('json')
+    .where('clientId', 'in', clientIds)
+    .where('json', 'is not', null)
+    .execute();
+
 export const sessionsStartedSince = prepared((db, {memberId, since}) =>
   sessionsOf(db, memberId)
     .select('json')

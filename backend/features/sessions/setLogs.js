@@ -1,22 +1,31 @@
 // The index of a member's work sets by exercise.
 import {progressPoint, workSets} from '../../../rules/history.js';
-import {toGrams} from '../../../rules/units.js';
+import {RECORD_KINDS, recordValue} from '../../../rules/records.js';
+import {prepared} from '../../database/prepared.js';
 import {findStoredSession} from './queries.js';
 
 export const exerciseIdsOf = (...sessions) => [
   ...new Set(sessions.flatMap(session => session?.sets.map(set => set.exerciseId) ?? [])),
 ];
 
+const bestValues = sets =>
+  Object.fromEntries(
+    RECORD_KINDS.map(kind => [kind, Math.max(...sets.map(set => recordValue(kind, set)))]),
+  );
+
 export async function indexSets(trx, {memberId, clientId, startedAt, sets}) {
-  const rows = workSets(sets).map(({exerciseId, reps, weightKg}, position) => ({
-    memberId,
-    exerciseId,
-    startedAt,
-    sessionClientId: clientId,
-    position,
-    reps,
-    grams: toGrams(weightKg),
-  }));
+  const worked = workSets(sets);
+  const rows = exerciseIdsOf({sets: worked}).map(exerciseId => {
+    const own = worked.filter(set => set.exerciseId === exerciseId);
+    return {
+      memberId,
+      exerciseId,
+      startedAt,
+      sessionClientId: clientId,
+      sets: JSON.stringify(own.map(set => [set.weightKg, set.reps])),
+      ...bestValues(own),
+    };
+  });
   if (rows.length > 0) {
     await trx.insertInto('setLogs').values(rows).execute();
   }
@@ -34,29 +43,45 @@ export function unindexSets(trx, session) {
 const logsOf = (db, memberId, exerciseId) =>
   db.selectFrom('setLogs').where(eb => eb.and({memberId, exerciseId}));
 
+const latestOf = logs =>
+  logs
+    .select('sessionClientId')
+    .orderBy('startedAt', 'desc')
+    .orderBy('sessionClientId', 'desc')
+    .limit(1);
+
 export async function progressOf(db, memberId, exerciseId, exercises) {
   const logs = await logsOf(db, memberId, exerciseId)
-    .select(['sessionClientId', 'startedAt', 'reps', 'grams'])
+    .select(['sessionClientId as clientId', 'startedAt', 'sets'])
     .orderBy('startedAt')
     .orderBy('sessionClientId')
     .execute();
-  const sessions = [];
-  for (const {sessionClientId, startedAt, reps, grams} of logs) {
-    if (sessions.at(-1)?.clientId !== sessionClientId) {
-      sessions.push({clientId: sessionClientId, startedAt, sets: []});
-    }
-    sessions.at(-1).sets.push({exerciseId, reps, weightKg: grams / 1000});
-  }
-  return sessions.map(session => progressPoint(session, exerciseId, exercises));
+  return logs.map(log => {
+    const sets = JSON.parse(log.sets).map(([weightKg, reps]) => ({exerciseId, weightKg, reps}));
+    return progressPoint({...log, sets}, exerciseId, exercises);
+  });
 }
+
+/** Of the sessions before a time: the last with an exercise, and all that reach one of its bests. */
+export const standoutLogs = prepared((db, {memberId, exerciseId, before}) => {
+  const logs = logsOf(db, memberId, exerciseId).where('startedAt', '<', before);
+  const bests = logs.select(eb => RECORD_KINDS.map(kind => eb.fn.max(kind).as(kind)));
+  const reaches = (eb, kind) =>
+    eb(`setLogs.${kind}`, '=', eb.ref(`bests.${kind}`)).and(`bests.${kind}`, '>', 0);
+  return logs
+    .crossJoin(bests.as('bests'))
+    .select('sessionClientId')
+    .where(eb =>
+      eb.or([
+        eb('sessionClientId', '=', latestOf(logs)),
+        ...RECORD_KINDS.map(kind => reaches(eb, kind)),
+      ]),
+    );
+});
 
 /** The work sets of an exercise from the last workout that had any. */
 export async function lastSetsOf(db, memberId, exerciseId) {
-  const latest = await logsOf(db, memberId, exerciseId)
-    .select('sessionClientId')
-    .orderBy('startedAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  const latest = await latestOf(logsOf(db, memberId, exerciseId)).executeTakeFirst();
   const stored = latest && (await findStoredSession(db, memberId, latest.sessionClientId));
   return workSets(stored?.session?.sets ?? []).filter(set => set.exerciseId === exerciseId);
 }
