@@ -24,10 +24,14 @@ const scoreOf = (kind, {weightKg, reps}) => KINDS[kind].score(toGrams(weightKg),
 /** A set's value for one kind of record, in kg or reps; 0 if it does not count. */
 export const recordValue = (kind, set) => roundTo(scoreOf(kind, set) / KINDS[kind].perValue, 3);
 
-const keyOf = (exerciseId, kind) => `${exerciseId} ${kind}`;
-
-const byKey = records =>
-  new Map(records.map(record => [keyOf(record.exerciseId, record.kind), record]));
+/** A Map from an exercise's id to its records by kind. */
+function byExercise(records) {
+  const held = new Map();
+  for (const record of records) {
+    held.set(record.exerciseId, {...held.get(record.exerciseId), [record.kind]: record});
+  }
+  return held;
+}
 
 const earnsRecords = (set, exercises) =>
   !set.warmup && exercises.get(set.exerciseId)?.equipment !== 'assisted';
@@ -44,13 +48,14 @@ function takesRecord(kind, set, session, held) {
 
 /** The records after these sessions, on top of records from other sessions. */
 export function recordsOf(sessions, exercises, otherRecords = []) {
-  const best = byKey(otherRecords);
+  const best = byExercise(otherRecords);
   for (const session of sessions) {
     for (const set of session.sets.filter(each => earnsRecords(each, exercises))) {
+      const held = best.get(set.exerciseId) ?? {};
+      best.set(set.exerciseId, held);
       for (const kind of RECORD_KINDS) {
-        const key = keyOf(set.exerciseId, kind);
-        if (takesRecord(kind, set, session, best.get(key))) {
-          best.set(key, {
+        if (takesRecord(kind, set, session, held[kind])) {
+          held[kind] = {
             exerciseId: set.exerciseId,
             kind,
             value: recordValue(kind, set),
@@ -59,12 +64,12 @@ export function recordsOf(sessions, exercises, otherRecords = []) {
             setLogId: set.id,
             sessionClientId: session.clientId,
             achievedAt: set.loggedAt,
-          });
+          };
         }
       }
     }
   }
-  return [...best.values()];
+  return [...best.values()].flatMap(held => RECORD_KINDS.flatMap(kind => held[kind] ?? []));
 }
 
 /**
@@ -72,16 +77,16 @@ export function recordsOf(sessions, exercises, otherRecords = []) {
  * `previous` value, and the exercises it logged for the first time.
  */
 export function achievementsOf(session, exercises, recordsBefore) {
-  const before = byKey(recordsBefore);
   const own = recordsOf([session], exercises);
-  const isNew = exerciseId => !RECORD_KINDS.some(kind => before.has(keyOf(exerciseId, kind)));
+  const trainedIds = new Set(own.map(record => record.exerciseId));
+  const before = byExercise(recordsBefore.filter(record => trainedIds.has(record.exerciseId)));
   return {
     beaten: own
       .map(record => ({
         ...record,
-        previous: before.get(keyOf(record.exerciseId, record.kind))?.value,
+        previous: before.get(record.exerciseId)?.[record.kind]?.value,
       }))
       .filter(record => record.value - record.previous >= LEAST_GAIN),
-    firstTimeIds: [...new Set(own.map(record => record.exerciseId))].filter(isNew),
+    firstTimeIds: [...trainedIds].filter(exerciseId => !before.has(exerciseId)),
   };
 }

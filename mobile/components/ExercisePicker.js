@@ -17,6 +17,9 @@ import {ListRow} from './List';
 import {Pill} from './Pill';
 import {closeSheet, showSheet} from './sheet';
 
+// Until the list is scrolled it holds only what a tall phone can show.
+const SCREENFUL = 14;
+
 const selectSearch = createSelector(
   [state => state.exercises, selectMachines],
   (exercises, machines) => {
@@ -52,6 +55,7 @@ function ExercisePicker({several, suggestedIds = [], muscles = MUSCLES, onPick})
   const search = useAccountState(selectSearch);
   const [query, setQuery] = useState('');
   const [muscle, setMuscle] = useState('all');
+  const [length, setLength] = useState(SCREENFUL);
   const [chosen, setChosen] = useState([]);
 
   const found = search(query).filter(({primaryMuscle}) =>
@@ -84,14 +88,19 @@ function ExercisePicker({several, suggestedIds = [], muscles = MUSCLES, onPick})
       <SearchField
         label="Search by name, muscle or machine"
         value={query}
-        onChangeText={setQuery}
+        onChangeText={text => {
+          setQuery(text);
+          setLength(SCREENFUL);
+        }}
       />
       {muscleChips}
       <FlatList
-        data={shown}
-        keyExtractor={exercise => exercise.id}
-        initialNumToRender={12}
-        windowSize={3}
+        data={shown.slice(0, length)}
+        // By position, so that a keystroke rewrites the rows in place of rebuilding them.
+        keyExtractor={(_, position) => String(position)}
+        initialNumToRender={SCREENFUL}
+        windowSize={5}
+        onScroll={() => setLength(Infinity)}
         keyboardShouldPersistTaps="handled"
         renderItem={({item}) => (
           <Choice

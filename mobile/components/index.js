@@ -14,6 +14,7 @@ export {ChipsField, SaveFooter} from './Form';
 export {Glyph} from './Glyph';
 export {IconButton} from './IconButton';
 export {Instructions, showInstructions} from './Instructions';
+export {Later} from './Later';
 export {Column, Fill, Row} from './Layout';
 export {List, ListRow} from './List';
 export {Loading} from './Loading';

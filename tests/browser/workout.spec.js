@@ -9,7 +9,11 @@ test('an 18-set workout is 20 taps from Today to the summary, with no scrolling'
   await enterDemo(page, demo.address, 'Sam');
 
   await tap(page, 'Start workout');
-  const nextSet = page.getByRole('checkbox', {name: /^Log /, checked: false}).first();
+  // The row that the screen offers is the one whose weight can be typed.
+  const nextSet = page
+    .getByRole('textbox', {name: /^Weight of/})
+    .locator('..')
+    .getByRole('checkbox', {checked: false});
   for (let set = 0; set < 18; set += 1) {
     await expect(nextSet).toBeInViewport({ratio: 1});
     await tap(page, await nextSet.getAttribute('aria-label'));

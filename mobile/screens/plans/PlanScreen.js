@@ -6,6 +6,7 @@ import {
   Column,
   EmptyState,
   Instructions,
+  Later,
   List,
   ListRow,
   Pill,
@@ -105,6 +106,12 @@ export function PlanScreen({navigation}) {
   const {lastChange} = plan;
   const author = plan.authorId === myId ? 'you' : plan.authorName;
   const next = nextDay(plan, history);
+  const days = plan.days.map(day => (
+    <Column key={day.id}>
+      <DayHeading day={day}>{day === next && <Pill text="Next" />}</DayHeading>
+      <ItemList items={day.items} rowOf={(item, name) => ({onPress: () => showItem(item, name)})} />
+    </Column>
+  ));
   return (
     <Screen title="Your plan" footer={<Button title="Ask for a change" onPress={() => ask({})} />}>
       <Column gap={2}>
@@ -117,16 +124,11 @@ export function PlanScreen({navigation}) {
       {lastChange?.changes?.length > 0 && !lastChange.assigned && (
         <PlanChangeCard change={lastChange} heading="Last changed" />
       )}
-      {plan.days.map(day => (
-        <Column key={day.id}>
-          <DayHeading day={day}>{day === next && <Pill text="Next" />}</DayHeading>
-          <ItemList
-            items={day.items}
-            rowOf={(item, name) => ({onPress: () => showItem(item, name)})}
-          />
-        </Column>
-      ))}
-      <BuilderLink navigation={navigation} />
+      {days[0]}
+      <Later>
+        {days.slice(1)}
+        <BuilderLink navigation={navigation} />
+      </Later>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import {createExchange} from './exchange';
 
 const POLL_MS = 15000;
 const CLOSE_POLL_MS = 2500;
+const DRAWING_MS = 150;
 const FIRST_RETRY_MS = 1000;
 
 /** Jittered, so that a gym's phones don't all return at once. */
@@ -52,7 +53,7 @@ export function createSync({store, api, cache, outbox, clock}) {
     now,
 
     /** After the screen has drawn the change that caused it. */
-    soon: () => scheduleIn(0),
+    soon: () => scheduleIn(DRAWING_MS),
 
     setPolling(isOn) {
       polling = isOn && !stopped;

@@ -16,11 +16,16 @@ export function Themed({children}) {
 
 export const useColors = () => useContext(PaletteContext);
 
-/** `const useStyles = themedStyles(colors => ({...}))`; each scheme's sheet is built once. */
+/** `const useStyles = themedStyles(colors => ({...}))`; both sheets are built once, up front. */
 export function themedStyles(stylesFor) {
-  const sheets = {};
+  const light = StyleSheet.create(stylesFor(LIGHT));
+  const dark = StyleSheet.create(stylesFor(DARK));
   return function useStyles() {
-    const colors = useColors();
-    return (sheets[colors.scheme] ??= StyleSheet.create(stylesFor(colors)));
+    return useColors() === DARK ? dark : light;
   };
 }
+
+/** A text style for each colour of the palette. */
+export const useTones = themedStyles(({scheme, avatars, shades, ...tones}) =>
+  Object.fromEntries(Object.entries(tones).map(([tone, color]) => [tone, {color}])),
+);

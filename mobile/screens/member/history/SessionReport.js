@@ -41,7 +41,7 @@ function useComparison(session) {
 }
 
 /** A finished workout: right after it, and later in the history. */
-export function SessionReport({session, title, subtitle}) {
+export function SessionReport({session, title, subtitle, whenSent}) {
   const navigation = useNavigation();
   const edit = useEditSession();
   const exercises = useAccountState(selectExercises);
@@ -56,7 +56,7 @@ export function SessionReport({session, title, subtitle}) {
         <Text variant="hero">{title}</Text>
         <Text variant="detail">{subtitle}</Text>
         {session.note ? <Text>{session.note}</Text> : null}
-        <SessionSendState session={session} item={queued} />
+        {queued ? <SessionSendState session={session} item={queued} /> : whenSent}
       </Card>
       <SessionFigures session={session} previous={previous} />
       {beaten.length > 0 && (

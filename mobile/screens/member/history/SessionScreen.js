@@ -1,5 +1,5 @@
 import {sessionsInWeekOf} from '../../../../rules/weeks.js';
-import {Button, EmptyState, Screen, confirm, showToast} from '../../../components';
+import {Button, EmptyState, Pill, Row, Screen, confirm, showToast} from '../../../components';
 import {useAccount, useAccountState} from '../../../src/store/AccountContext';
 import {selectHistory, selectSession} from '../../../src/store/selectors';
 import {dayText, timeText} from '../../../src/text/dates';
@@ -36,6 +36,11 @@ export function SummaryScreen({route, navigation}) {
       {session ? (
         <SessionReport
           session={session}
+          whenSent={
+            <Row>
+              <Pill tone="success" icon="cloud-check-outline" text="Saved at your gym" />
+            </Row>
+          }
           title={`${shortTitle(session)} done`}
           subtitle={
             place < ORDINALS.length

@@ -1,4 +1,4 @@
-import {EmptyState, List, RequestsButton, Screen, Section} from '../../../components';
+import {EmptyState, Later, List, RequestsButton, Screen, Section} from '../../../components';
 import {useAccountState} from '../../../src/store/AccountContext';
 import {selectHistory, selectPerformances} from '../../../src/store/selectors';
 import {SessionRow} from '../history/SessionRow';
@@ -44,8 +44,10 @@ export function ProgressScreen({navigation}) {
           )}
         </Section>
       )}
-      <MuscleMap />
-      {hasTrophies && <Trophies />}
+      <Later>
+        <MuscleMap />
+        {hasTrophies && <Trophies />}
+      </Later>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import {memo, useMemo, useState} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {workoutNoteSchema} from '../../../../rules/schemas/sessions.js';
 import {blockById, openSets} from '../../../../rules/workout/blocks.js';
@@ -79,11 +79,15 @@ export function WorkoutEditor({workout, editor, header, children}) {
   const [pickedSetId, setPickedSetId] = useState(null);
 
   const isRunning = !workout.finishedAt;
-  const open = blockById(workout, workout.focusId);
-  const selected = open && (open.sets.find(set => set.id === pickedSetId) ?? openSets(open)[0]);
+  const focused = blockById(workout, workout.focusId);
+  const next =
+    focused && (focused.sets.find(set => set.id === pickedSetId) ?? openSets(focused)[0]);
+  // The ✓ and the timer show first. Moving on to the next set or exercise follows a frame later.
+  const open = blockById(workout, useDeferredValue(workout.focusId)) ?? focused;
+  const selectedId = useDeferredValue(next?.id);
   const records = isRunning ? recordsBySet(workout, exercises, recordsBefore) : new Map();
 
-  const {scrollProps, contentRef, cardRef, rowRef} = useFollowingScroll(open?.id, selected?.id);
+  const {scrollProps, contentRef, cardRef, rowRef} = useFollowingScroll(open?.id, selectedId);
   const controls = useMemo(
     () => ({
       cardRef,
@@ -100,7 +104,7 @@ export function WorkoutEditor({workout, editor, header, children}) {
       <ExerciseCard
         key={block.id}
         {...shared}
-        selectedSetId={selected?.id}
+        selectedSetId={selectedId}
         records={records}
         controls={controls}
         isRunning={isRunning}

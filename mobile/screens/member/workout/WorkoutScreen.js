@@ -6,7 +6,7 @@ import {shortTitle} from '../../../src/text/training';
 import {AlertAdvice} from './AlertAdvice';
 import {RestDock} from './RestDock';
 import {WorkoutEditor} from './WorkoutEditor';
-import {Elapsed} from './clocks';
+import {TitleWithTime} from './clocks';
 import {confirmSaving, discardWorkout} from './logging';
 
 export function WorkoutScreen({navigation}) {
@@ -37,12 +37,7 @@ export function WorkoutScreen({navigation}) {
   return (
     <Screen
       scroll={false}
-      title={
-        <>
-          {`${shortTitle(workout)} · `}
-          <Elapsed startedAt={workout.startedAt} />
-        </>
-      }
+      title={<TitleWithTime title={shortTitle(workout)} startedAt={workout.startedAt} />}
       backIcon="chevron-down"
       backLabel="Put workout aside"
       right={<Button kind="link" title="Finish" onPress={finish} />}

@@ -2,10 +2,11 @@
 import {formatClock, secondsLeft} from '../../../../rules/restTimer.js';
 import {useSeconds} from '../../../src/hooks/useSeconds';
 
-/** Text: the time since the workout began. */
-export function Elapsed({startedAt}) {
+/** Text: the workout's title and the time since it began. */
+export function TitleWithTime({title, startedAt}) {
   const start = Date.parse(startedAt);
-  return formatClock(Math.max(0, Math.floor((useSeconds(start) - start) / 1000)));
+  const seconds = Math.max(0, Math.floor((useSeconds(start) - start) / 1000));
+  return `${title} · ${formatClock(seconds)}`;
 }
 
 export const useRestLeft = rest => secondsLeft(rest, useSeconds(rest.endsAt));

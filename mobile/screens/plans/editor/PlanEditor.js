@@ -13,6 +13,7 @@ import {
   Fill,
   Glyph,
   IconButton,
+  Later,
   Row,
   Screen,
   Text,
@@ -132,14 +133,10 @@ export function PlanEditor({base, plan, member, limits, onChange, footer, option
           </Row>
         </Touch>
         {limits && <Banner icon="ruler" text={limitTexts(limits).join(' · ')} />}
-        {plan.days.map(day => (
-          <DayEditor
-            key={day.id}
-            editing={editing}
-            day={day}
-            goal={member.goal}
-            violations={violations}
-          />
+        {plan.days.map((day, position) => (
+          <Later key={day.id} unless={position === 0}>
+            <DayEditor editing={editing} day={day} goal={member.goal} violations={violations} />
+          </Later>
         ))}
         <ErrorText>{violations.find(violation => !violation.itemId)?.message}</ErrorText>
         <Button
