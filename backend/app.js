@@ -22,6 +22,7 @@ import {tidyUpHourly} from './housekeeping.js';
 import {guardRoutes} from './http/access.js';
 import {notFound, sendJsonError} from './http/errors.js';
 import {DATA_HEADERS} from './http/headers.js';
+import {acceptJsonBodies} from './http/jsonBodies.js';
 import {describeRoutes} from './http/openApi.js';
 import {browserBuild, serverPages} from './http/pages.js';
 
@@ -54,11 +55,7 @@ async function api(scope) {
     done();
   });
   guardRoutes(scope);
-  // Many clients label every request as JSON, also those without a body.
-  const parseJson = scope.getDefaultJsonParser('error', 'error');
-  scope.addContentTypeParser('application/json', {parseAs: 'string'}, (request, body, done) =>
-    body ? parseJson(request, body, done) : done(null),
-  );
+  acceptJsonBodies(scope);
   API_ROUTES.forEach(routes => scope.register(routes));
 }
 

@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {request} from 'node:http';
 import {test} from 'node:test';
 import * as limits from '../../rules/sizeLimits.js';
+import {MAX_LIST_ENTRIES} from '../http/jsonBodies.js';
 import {daysAgo, newPlan, planDay, workout} from './support/bodies.js';
 import {startServer} from './support/server.js';
 import {activate} from './support/signIn.js';
@@ -33,6 +34,16 @@ test('the largest workout and plan are taken, and one more of anything is refuse
   ]) {
     const {status, message} = await coach.refused(...tooLarge);
     assert.deepEqual([status, message.includes(`at most ${limit}`)], [400, true], message);
+  }
+});
+
+test('a flood of list entries is refused before they are checked one by one', async () => {
+  const floods = [
+    {secondaryMuscles: Array(MAX_LIST_ENTRIES + 1).fill(1)},
+    {days: times(100, () => ({items: Array(MAX_LIST_ENTRIES / 100).fill({})}))},
+  ];
+  for (const flood of floods) {
+    assert.match((await gym.coach.refused('POST', '/exercises', flood)).message, /entries in all/);
   }
 });
 
