@@ -1,12 +1,13 @@
 import {recordsOf} from '../../../rules/records.js';
 import {fromInserted} from '../../database/columns.js';
-import {prepared} from '../../database/prepared.js';
+import {columnsOf, prepared, preparedForList} from '../../database/prepared.js';
 import {catalogueOf} from '../catalogue/catalogue.js';
 import {touchUser} from '../sync/revisions.js';
 import {ANY_EQUIPMENT, readEarlier} from './earlier.js';
 import {parseSessions, sessionsStartedSince} from './queries.js';
 import {exerciseIdsOf} from './setLogs.js';
 
+const KEY = ['memberId', 'exerciseId', 'kind'];
 const HELD_BY = ['value', 'weightKg', 'reps', 'setLogId', 'sessionClientId', 'achievedAt'];
 
 const storedRecords = (db, memberId) =>
@@ -17,6 +18,21 @@ const storedRecords = (db, memberId) =>
 
 const recordsByMember = prepared((db, {memberId}) =>
   storedRecords(db, memberId).orderBy('exerciseId').orderBy('kind'),
+);
+
+const recordsByExercises = preparedForList((db, keys) =>
+  storedRecords(db, keys[0].memberId).where(
+    'exerciseId',
+    'in',
+    keys.map(key => key.exerciseId),
+  ),
+);
+
+const upsertRecords = preparedForList((db, records) =>
+  db
+    .insertInto('personalRecords')
+    .values(records.map(columnsOf([...KEY, ...HELD_BY])))
+    .onConflict(conflict => conflict.columns(KEY).doUpdateSet(fromInserted(HELD_BY))),
 );
 
 export const withoutAssisted = (records, exercises) =>
@@ -46,21 +62,19 @@ async function recompute(trx, member, exerciseIds) {
 /** Call once the session's row and the earlier summary have gone from `previous` to `next`. */
 export async function updateRecords(trx, member, previous, next) {
   const exerciseIds = exerciseIdsOf(previous, next);
-  const held = await storedRecords(trx, member.id).where('exerciseId', 'in', exerciseIds).execute();
+  const held = await recordsByExercises(
+    trx,
+    exerciseIds.map(exerciseId => ({memberId: member.id, exerciseId})),
+  );
   const lostHolder = held.some(record => record.sessionClientId === previous?.clientId);
   const gained = lostHolder
     ? await recompute(trx, member, exerciseIds)
     : recordsOf(next ? [next] : [], ANY_EQUIPMENT, held).filter(record => !held.includes(record));
 
-  if (gained.length > 0) {
-    await trx
-      .insertInto('personalRecords')
-      .values(gained.map(record => ({memberId: member.id, ...record})))
-      .onConflict(conflict =>
-        conflict.columns(['memberId', 'exerciseId', 'kind']).doUpdateSet(fromInserted(HELD_BY)),
-      )
-      .execute();
-  }
+  await upsertRecords(
+    trx,
+    gained.map(record => ({memberId: member.id, ...record})),
+  );
   if (lostHolder || gained.length > 0) {
     await touchUser(trx, member.id, 'recordsRev');
   }

@@ -1,17 +1,25 @@
 // The index of a member's work sets by exercise.
 import {progressPoint, workSets} from '../../../rules/history.js';
 import {RECORD_KINDS, recordValue} from '../../../rules/records.js';
-import {prepared} from '../../database/prepared.js';
+import {columnsOf, prepared, preparedForList} from '../../database/prepared.js';
 import {findStoredSession} from './queries.js';
 
-export const exerciseIdsOf = (...sessions) => [
-  ...new Set(sessions.flatMap(session => session?.sets.map(set => set.exerciseId) ?? [])),
-];
+export function exerciseIdsOf(...sessions) {
+  const ids = new Set();
+  sessions.forEach(session => session?.sets.forEach(set => ids.add(set.exerciseId)));
+  return [...ids];
+}
 
 const bestValues = sets =>
   Object.fromEntries(
     RECORD_KINDS.map(kind => [kind, Math.max(...sets.map(set => recordValue(kind, set)))]),
   );
+
+const COLUMNS = ['memberId', 'exerciseId', 'startedAt', 'sessionClientId', 'sets', ...RECORD_KINDS];
+
+const insertLogs = preparedForList((db, logs) =>
+  db.insertInto('setLogs').values(logs.map(columnsOf(COLUMNS))),
+);
 
 export async function indexSets(trx, {memberId, clientId, startedAt, sets}) {
   const worked = workSets(sets);
@@ -26,9 +34,7 @@ export async function indexSets(trx, {memberId, clientId, startedAt, sets}) {
       ...bestValues(own),
     };
   });
-  if (rows.length > 0) {
-    await trx.insertInto('setLogs').values(rows).execute();
-  }
+  await insertLogs(trx, rows);
 }
 
 export function unindexSets(trx, session) {
