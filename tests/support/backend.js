@@ -79,5 +79,11 @@ export async function startBackend() {
     await crashed;
   }
 
-  return {address, addGym, stop};
+  return {
+    address,
+    addGym,
+    stop,
+    backUp: () => ask('backUp'),
+    restore: file => ask('restore', file),
+  };
 }

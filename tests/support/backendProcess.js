@@ -1,12 +1,13 @@
 // The real backend on a fresh database, in a process of its own. Its parent asks it for gyms and
 // accounts, which takes far less time than a command for each.
 import {buildApp} from '../../backend/app.js';
-import {freshDatabase} from '../../backend/test/support/database.js';
+import {outputOf} from '../../backend/test/support/cli.js';
+import {freshDatabase, scratchFolder} from '../../backend/test/support/database.js';
 import {addGym} from '../../backend/test/support/server.js';
 import {PASSWORD, activate} from '../../backend/test/support/signIn.js';
 
 const {config, drop} = await freshDatabase();
-const app = await buildApp(config);
+let app = await buildApp(config);
 const address = await app.listen({host: '127.0.0.1', port: 0});
 const gyms = new Map();
 
@@ -20,6 +21,20 @@ const CALLS = {
     const person = await gyms.get(gymId).addPerson(role, name);
     const {user, accessToken} = await activate(app, person);
     return {...user, password: PASSWORD, token: accessToken};
+  },
+  async backUp() {
+    const file = `${scratchFolder()}/backup`;
+    await outputOf(config, 'backup', file);
+    return file;
+  },
+  /** Serves the backup at the same address. */
+  async restore(file) {
+    config.dataDir = scratchFolder();
+    await outputOf(config, 'restore', file);
+    app.server.closeAllConnections();
+    await app.close();
+    app = await buildApp(config);
+    return app.listen({host: '127.0.0.1', port: Number(new URL(address).port)});
   },
 };
 

@@ -1,0 +1,52 @@
+import {eventually, gone, openAs, press, see, setOnline, signIn, withBackend} from '../support/app';
+import {clientAt} from '../support/backend';
+import {arrived, finishWorkout, intercept, memberWithPlan, savedSignIn} from '../support/sync';
+import {logWorkout} from '../support/training';
+
+const backend = withBackend();
+let member;
+
+beforeEach(async () => {
+  const gym = await backend.addGym();
+  member = await memberWithPlan(gym);
+  await logWorkout(gym, member, [['Bench press', 50, 5]]);
+});
+
+/** A restore ends every sign-in. → an API client for the member's new one */
+async function trainThenRestore(file) {
+  await finishWorkout();
+  await gone('Waiting to send');
+  await setOnline(false);
+  await backend.restore(file);
+  await setOnline(true);
+  await see(/Your sign-in has ended/);
+
+  const pulls = [];
+  intercept(/sync/, async (request, send) => {
+    const response = await send(request);
+    pulls.push(await response.clone().json());
+    return response;
+  });
+  await signIn(member);
+  await eventually(() =>
+    expect(pulls[0]).toMatchObject({restored: true, sessions: [{sets: [{}]}]}),
+  );
+  return clientAt(backend.address, savedSignIn().accessToken);
+}
+
+test('after a restore the phone repeats the workouts and deletions since the backup', async () => {
+  await openAs(member);
+  const file = await backend.backUp();
+  await press('Progress', 'All workouts', /1 set/, 'Delete workout', 'Delete');
+  await arrived(member, []);
+  await press('Back', 'Today');
+
+  await arrived(await trainThenRestore(file), [3]);
+});
+
+test('so does a phone whose sign-in is newer than the backup', async () => {
+  const file = await backend.backUp();
+  await openAs(member);
+
+  await arrived(await trainThenRestore(file), [3, 1]);
+});

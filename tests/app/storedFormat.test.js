@@ -1,0 +1,77 @@
+// The sample was written by the first release. Never edit it: every later release must open it.
+import {phone} from '../doubles/phone';
+import sample from '../samples/phone-format-1.json';
+import {SIGN_INS} from '../standIns/accounts';
+import {createMemoryApi} from '../standIns/memoryApi';
+import {
+  eventually,
+  gone,
+  kill,
+  launch,
+  press,
+  screen,
+  see,
+  setClock,
+  setOnline,
+  valueOf,
+} from '../support/app';
+import {storedBy} from '../support/sync';
+
+const signIn = {...SIGN_INS.member, user: sample.user};
+
+const mapsOf = stores =>
+  new Map(Object.entries(stores).map(([id, texts]) => [id, new Map(Object.entries(texts))]));
+
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  process.env.GYM_BACKEND_URL = 'http://gym.invalid';
+  phone.reset({
+    online: false,
+    biometry: null,
+    intercept: createMemoryApi([signIn]),
+    mmkv: mapsOf(sample.mmkv),
+    asyncStorage: mapsOf(sample.asyncStorage),
+    keychain: new Map([['app.gymtraining.sign-in', {password: JSON.stringify(signIn)}]]),
+  });
+  setClock(Date.parse(sample.savedAt) + 10 * 60_000);
+});
+
+afterEach(async () => {
+  jest.useRealTimers();
+  await kill();
+});
+
+test('format 1 opens with its running workout, history, draft and queue', async () => {
+  await launch();
+  await press('Log set 2', 'Finish');
+  await see('Only the 2 ticked sets will be saved.');
+  await press('Finish anyway', 'Done');
+  await see('3 items, safe on this phone');
+
+  await press('Progress', 'All workouts');
+  expect([/1 set/, /2 sets/, /3 sets/].map(text => screen().getAllByText(text).length)).toEqual([
+    1, 1, 1,
+  ]);
+  await press('Back', 'Today', 'My requests', 'Plan change');
+  await see('The bench hurts my shoulder.');
+  expect(await valueOf('Message')).toBe('It is the left');
+
+  await setOnline(true);
+  await gone('Waiting to send');
+  const storedSetCounts = () =>
+    [...storedBy(sample.user)]
+      .filter(([key]) => key.startsWith('session/'))
+      .map(([, text]) => JSON.parse(text).sets.length);
+  await eventually(() => expect(storedSetCounts()).toEqual(expect.arrayContaining([2, 3])));
+});
+
+test('data of a newer format is refused and left untouched', async () => {
+  storedBy(sample.user).set('format', '2');
+  const before = [...storedBy(sample.user)];
+  phone.online = true;
+  await launch();
+
+  await see(/saved by a newer version of this app/);
+  expect([...storedBy(sample.user)]).toEqual(before);
+  expect(phone.asyncStorage).toEqual(mapsOf(sample.asyncStorage));
+});

@@ -1,0 +1,92 @@
+// What a member and a coach write to each other, through the calls that the screens make.
+import {randomUUID} from 'node:crypto';
+import {Unreachable} from '../../mobile/src/api/errors';
+import {selectThreads} from '../../mobile/src/store/threads';
+import {MAX_MESSAGE_LENGTH} from '../../rules/sizeLimits.js';
+
+const TOO_LONG = 'x'.repeat(MAX_MESSAGE_LENGTH + 1);
+
+const newMessage = writer => ({clientId: randomUUID(), message: `${writer} at ${Date.now()}`});
+
+export function memberOn(phone, {dice, ledger, note}) {
+  const queued = isWanted => phone.state().outbox.find(isWanted);
+
+  async function write(kind, fields) {
+    // Some are refused by the server, and wait for the member to edit or discard them.
+    const sent = {...newMessage(phone.name), ...(dice.chance(0.15) && {message: TOO_LONG})};
+    const add = ({outbox}) => outbox.add(kind, {...sent, ...fields});
+    if (await phone.tap(add, () => queued(item => item.payload.clientId === sent.clientId))) {
+      const threadId = fields?.requestClientId ?? sent.clientId;
+      const before = ledger.threads.get(threadId) ?? [];
+      ledger.threads.set(threadId, [...before, {...sent, writer: phone.name}]);
+    }
+  }
+
+  async function editRefused(item, written) {
+    const {message} = newMessage(phone.name);
+    const retry = ({outbox}) => outbox.retry(item.id, {...item.payload, message});
+    if (await phone.tap(retry, () => queued(each => each.payload.message === message))) {
+      written.find(each => each.clientId === item.payload.clientId).message = message;
+      note('outcomes', 'refusalsEdited');
+    }
+  }
+
+  async function discardRefused(item, threadId) {
+    const lane = phone.account.outbox.inLane(item.lane);
+    const isGone = ({id}) => !queued(each => each.id === id);
+    await phone.tap(
+      ({outbox}) => outbox.discard(item.id),
+      () => isGone(item),
+    );
+    const goneIds = lane.filter(isGone).map(each => each.payload.clientId);
+    const left = ledger.threads.get(threadId).filter(each => !goneIds.includes(each.clientId));
+    left.length > 0 ? ledger.threads.set(threadId, left) : ledger.threads.delete(threadId);
+    note('outcomes', 'refusalsDiscarded');
+  }
+
+  return {
+    ask: () => write('request'),
+
+    async followUp() {
+      const thread = dice.pick(selectThreads(phone.state()));
+      await (thread && write('message', {requestClientId: thread.clientId}));
+    },
+
+    async mendRefused() {
+      const item = queued(each => each.failure && each.payload.message === TOO_LONG);
+      if (item) {
+        const threadId = item.payload.requestClientId ?? item.payload.clientId;
+        await (dice.chance(0.6)
+          ? editRefused(item, ledger.threads.get(threadId))
+          : discardRefused(item, threadId));
+      }
+    },
+  };
+}
+
+/** A coach needs a connection. A reply that failed stays a draft, and Send is tapped again. */
+export function coachOn(phone, {dice, ledger}) {
+  let draft = null;
+
+  async function send({requests}, mayBegin) {
+    const thread = !draft && mayBegin && dice.pick((await requests.list()).items);
+    if (thread && !draft) {
+      draft = {id: thread.id, reply: newMessage(phone.name)};
+      ledger.threads.get(thread.clientId).push({...draft.reply, writer: phone.name});
+    }
+    const sending = draft;
+    await (sending && requests.reply(sending.id, sending.reply));
+    draft = draft === sending ? null : draft;
+  }
+
+  return {
+    hasDraft: () => Boolean(draft),
+    reply(mayBegin) {
+      send(phone.account.api, mayBegin).catch(error => {
+        if (!(error instanceof Unreachable)) {
+          throw error;
+        }
+      });
+    },
+  };
+}
