@@ -6,6 +6,7 @@ import {SheetHost} from '../components/SheetHost';
 import {closeSheet} from '../components/sheet';
 import {hideToast} from '../components/toast';
 import {LockGate} from '../screens/auth/LockGate';
+import {useSignIn} from '../src/auth/signIn';
 import {createQueryClient} from '../src/hooks/useRemote';
 import {watchRest} from '../src/rest/watchRest';
 import {AccountContext} from '../src/store/AccountContext';
@@ -30,7 +31,11 @@ export function SignedIn({account}) {
   const [initialState] = useState(() => whereToResume(account.store.getState()));
   useSyncWhileOpen(account.sync);
   useNotices(account, navigation);
-  useEffect(() => watchRest(account.store), [account]);
+  useEffect(() => {
+    const stop = watchRest(account.store);
+    // Signing out silences a rest. Android ending the app's window does not.
+    return () => stop({keepAlerts: useSignIn.getState().account === account});
+  }, [account]);
 
   // Nothing of one person's is left on show for the next.
   useEffect(

@@ -1,10 +1,14 @@
+import {afterFirstSync} from '../../screens/member/FirstSync';
 import {MyRequestsScreen} from '../../screens/requests/MyRequestsScreen';
 import {NewRequestScreen} from '../../screens/requests/NewRequestScreen';
 import {ReplyPlanScreen} from '../../screens/requests/ReplyPlanScreen';
 import {RequestsScreen} from '../../screens/requests/RequestsScreen';
 import {ThreadScreen} from '../../screens/requests/ThreadScreen';
 
-export const inTabs = {MyRequests: MyRequestsScreen, Requests: RequestsScreen};
+export const inTabs = {
+  MyRequests: afterFirstSync('My requests', MyRequestsScreen),
+  Requests: RequestsScreen,
+};
 
 export const overTabs = {
   NewRequest: NewRequestScreen,

@@ -1,3 +1,4 @@
+import {afterFirstSync} from '../../screens/member/FirstSync';
 import {HistoryScreen} from '../../screens/member/history/HistoryScreen';
 import {SessionScreen, SummaryScreen} from '../../screens/member/history/SessionScreen';
 import {ExerciseProgressScreen} from '../../screens/member/progress/ExerciseProgressScreen';
@@ -11,7 +12,7 @@ import {WorkoutScreen} from '../../screens/member/workout/WorkoutScreen';
 export const inTabs = {
   Today: TodayScreen,
   Unsent: UnsentScreen,
-  Progress: ProgressScreen,
+  Progress: afterFirstSync('Progress', ProgressScreen),
   Records: RecordsScreen,
   ExerciseProgress: ExerciseProgressScreen,
   History: HistoryScreen,
@@ -19,7 +20,7 @@ export const inTabs = {
 };
 
 export const overTabs = {
-  Workout: WorkoutScreen,
+  Workout: afterFirstSync('Workout', WorkoutScreen),
   Summary: SummaryScreen,
-  Correction: CorrectionScreen,
+  Correction: afterFirstSync('Edit workout', CorrectionScreen),
 };

@@ -1,10 +1,16 @@
-import {createContext, useContext} from 'react';
-import {useStore} from 'zustand';
+import {createContext, useContext, useSyncExternalStore} from 'react';
 
 export const AccountContext = createContext(null);
+
+/** A stand-in for the store's `subscribe`, for a part of the app that may hear of changes later. */
+export const SubscribeContext = createContext(null);
 
 /** The signed-in person's `{api, outbox, sync, training, drafts, lock, store}`. */
 export const useAccount = () => useContext(AccountContext);
 
 /** Reads from their store. A selector must return a stable value: see selectors.js. */
-export const useAccountState = selector => useStore(useAccount().store, selector);
+export function useAccountState(selector) {
+  const {store} = useAccount();
+  const subscribe = useContext(SubscribeContext) ?? store.subscribe;
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
+}

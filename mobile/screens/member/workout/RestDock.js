@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {
   REST_EXTENSION_SEC,
   REST_WARNING_SEC,
@@ -35,34 +36,39 @@ function Countdown({rest, children}) {
   );
 }
 
-/** Below the list, never over it. */
-export function RestDock({workout, editor}) {
+const RestButtons = memo(function RestButtons({editor}) {
   const styles = useStyles();
-  const exercises = useAccountState(selectExercises);
-  const units = useAccountState(selectUnits);
-  const set = upNext(workout)?.set;
-  const isFilled = set && set.weightKg !== null && set.reps !== null;
   const changeRest = restAfter => () =>
     editor.change((current, {now}) => ({
       ...current,
       rest: current.rest && restAfter(current.rest, now),
     }));
+  return (
+    <>
+      <Button
+        kind="outline"
+        title={`+${REST_EXTENSION_SEC} s`}
+        style={styles.button}
+        onPress={changeRest(extendRest)}
+      />
+      <Button kind="outline" title="Skip" style={styles.button} onPress={changeRest(() => null)} />
+    </>
+  );
+});
+
+/** Below the list, never over it. */
+export function RestDock({editor}) {
+  const styles = useStyles();
+  const workout = useAccountState(state => state.workout);
+  const exercises = useAccountState(selectExercises);
+  const units = useAccountState(selectUnits);
+  const set = upNext(workout)?.set;
+  const isFilled = set && set.weightKg !== null && set.reps !== null;
 
   return (
     <Column style={styles.dock}>
       <Countdown rest={workout.rest}>
-        <Button
-          kind="outline"
-          title={`+${REST_EXTENSION_SEC} s`}
-          style={styles.button}
-          onPress={changeRest(extendRest)}
-        />
-        <Button
-          kind="outline"
-          title="Skip"
-          style={styles.button}
-          onPress={changeRest(() => null)}
-        />
+        <RestButtons editor={editor} />
       </Countdown>
       <Text variant="detail" numberOfLines={2}>
         {dotted(nextSetName(workout, exercises), isFilled && setText(set, units)) ||

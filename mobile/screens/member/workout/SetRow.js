@@ -43,26 +43,28 @@ function Value({field, label, isEditing, onSelect, inputMode, style}) {
   );
 }
 
-const Steppers = ({weight, reps, step, units}) => (
-  <Row gap={6}>
-    <Button
-      kind="inset"
-      grow
-      title={`−${step}`}
-      label={`−${step} ${units}`}
-      onPress={() => weight.step(-1)}
-    />
-    <Button
-      kind="inset"
-      grow
-      title={`+${step}`}
-      label={`+${step} ${units}`}
-      onPress={() => weight.step(1)}
-    />
-    <Button kind="inset" grow title="−1 rep" onPress={() => reps.step(-1)} />
-    <Button kind="inset" grow title="+1 rep" onPress={() => reps.step(1)} />
-  </Row>
-);
+const Steppers = memo(function Steppers({onWeight, onReps, step, units}) {
+  return (
+    <Row gap={6}>
+      <Button
+        kind="inset"
+        grow
+        title={`−${step}`}
+        label={`−${step} ${units}`}
+        onPress={() => onWeight(-1)}
+      />
+      <Button
+        kind="inset"
+        grow
+        title={`+${step}`}
+        label={`+${step} ${units}`}
+        onPress={() => onWeight(1)}
+      />
+      <Button kind="inset" grow title="−1 rep" onPress={() => onReps(-1)} />
+      <Button kind="inset" grow title="+1 rep" onPress={() => onReps(1)} />
+    </Row>
+  );
+});
 
 /** Its props are plain values, so a ✓ redraws two rows and no others. */
 export const SetRow = memo(function SetRow(props) {
@@ -142,7 +144,12 @@ export const SetRow = memo(function SetRow(props) {
         </Row>
       )}
       {isSelected && (
-        <Steppers weight={weight} reps={reps} step={weightStep(exercise, units)} units={units} />
+        <Steppers
+          onWeight={weight.step}
+          onReps={reps.step}
+          step={weightStep(exercise, units)}
+          units={units}
+        />
       )}
       {isSelected && exercise.equipment === 'barbell' && set.weightKg !== null && (
         <Text variant="detail" centered>

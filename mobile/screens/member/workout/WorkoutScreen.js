@@ -9,15 +9,34 @@ import {WorkoutEditor} from './WorkoutEditor';
 import {TitleWithTime} from './clocks';
 import {confirmSaving, discardWorkout} from './logging';
 
+function isAllDone({workout}) {
+  const counts = workout && setCounts(workout);
+  return counts?.done > 0 && counts.open === 0 && !workout.rest;
+}
+
+// This and the dock read the workout themselves, so a ✓ leaves the frame round them alone.
+function Exercises(props) {
+  const workout = useAccountState(state => state.workout);
+  const {done, open} = setCounts(workout);
+  return (
+    <>
+      <Meter share={done / (done + open || 1)} tone="link" height={4} />
+      <WorkoutEditor workout={workout} {...props} />
+    </>
+  );
+}
+
 export function WorkoutScreen({navigation}) {
   useKeepAwake();
   const {store, training} = useAccount();
   const editor = training.workout;
-  const workout = useAccountState(state => state.workout);
-  if (!workout) {
+  const title = useAccountState(({workout}) => workout && shortTitle(workout));
+  const startedAt = useAccountState(({workout}) => workout?.startedAt);
+  const isResting = useAccountState(({workout}) => Boolean(workout?.rest));
+  const offersFinish = useAccountState(isAllDone);
+  if (!startedAt) {
     return <Screen title="Workout" />;
   }
-  const {done, open} = setCounts(workout);
 
   async function discard() {
     if (await discardWorkout(editor)) {
@@ -26,31 +45,27 @@ export function WorkoutScreen({navigation}) {
   }
 
   async function finish() {
-    if (done === 0) {
+    const workout = editor.current();
+    if (workout && setCounts(workout).done === 0) {
       return discard();
     }
     // A second tap finds the workout already finished.
-    const session = (await confirmSaving(store, workout, 'Finish')) && editor.finish();
+    const session = workout && (await confirmSaving(store, workout, 'Finish')) && editor.finish();
     return session && navigation.replace('Summary', {session});
   }
 
   return (
     <Screen
       scroll={false}
-      title={<TitleWithTime title={shortTitle(workout)} startedAt={workout.startedAt} />}
+      title={<TitleWithTime title={title} startedAt={startedAt} />}
       backIcon="chevron-down"
       backLabel="Put workout aside"
       right={<Button kind="link" title="Finish" onPress={finish} />}
-      footer={
-        done > 0 &&
-        open === 0 &&
-        !workout.rest && <Button title="Finish workout" onPress={finish} />
-      }
-      dock={workout.rest && <RestDock workout={workout} editor={editor} />}>
-      <Meter share={done / (done + open || 1)} tone="link" height={4} />
-      <WorkoutEditor workout={workout} editor={editor} header={<AlertAdvice />}>
+      footer={offersFinish && <Button title="Finish workout" onPress={finish} />}
+      dock={isResting && <RestDock editor={editor} />}>
+      <Exercises editor={editor} header={<AlertAdvice />}>
         <Button kind="danger" title="Discard workout" onPress={discard} />
-      </WorkoutEditor>
+      </Exercises>
     </Screen>
   );
 }

@@ -1,14 +1,11 @@
 import {alternativesFor} from '../../../../rules/alternatives.js';
 import {EmptyState, List, ListRow, Text, closeSheet, showSheet} from '../../../components';
-import {useAccountState} from '../../../src/store/AccountContext';
-import {selectExercises, selectMachines} from '../../../src/store/selectors';
+import {useCatalogue} from '../../../src/hooks/useCatalogue';
 import {exerciseDetail} from '../../../src/text/training';
 
 function Alternatives({exercise, onPick}) {
-  const exercises = useAccountState(selectExercises);
-  const machines = useAccountState(selectMachines);
-  const faults = useAccountState(state => state.faults);
-  const alternatives = alternativesFor(exercise, {exercises, machines, faults});
+  const catalogue = useCatalogue();
+  const alternatives = alternativesFor(exercise, catalogue);
 
   function pick({id}) {
     closeSheet();
@@ -32,7 +29,7 @@ function Alternatives({exercise, onPick}) {
           <ListRow
             key={each.id}
             title={each.name}
-            detail={exerciseDetail(each, machines)}
+            detail={exerciseDetail(each, catalogue.machines)}
             onPress={() => pick(each)}
           />
         ))}

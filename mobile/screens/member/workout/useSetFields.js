@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {MAX_REPS, readReps, readWeight} from '../../../../rules/setValues.js';
 import {inUnits, stepWeight} from '../../../../rules/units.js';
 import {changeReps, changeWeight} from '../../../../rules/workout/sets.js';
@@ -7,17 +7,20 @@ import {changeReps, changeWeight} from '../../../../rules/workout/sets.js';
  * One number of a set as it is typed. Each valid keystroke is stored at once. An invalid one stays
  * in the field with its message, and the stored value goes back to what it was before the typing.
  */
-function useNumberField({value, show, read, store}) {
-  const [typing, setTyping] = useState(null);
+function useNumberField({value, show, read, stepped, store}) {
+  const [typed, setTyping] = useState(null);
+  // A value that has changed by other means, such as one carried forward, replaces what was typed.
+  const typing = typed?.stored === value ? typed : null;
   const text = typing?.text ?? (value === null ? '' : String(show(value)));
 
-  function type(typed) {
+  function type(input) {
     const before = typing ? typing.before : value;
-    const {value: next, error} = read(typed);
+    const {value: next, error} = read(input);
     // The same number typed again is the same weight, to the gram.
     const isUnchanged = error || (before !== null && show(next) === show(before));
-    store(isUnchanged ? before : next);
-    setTyping({text: typed, before, error});
+    const stored = isUnchanged ? before : next;
+    store(stored);
+    setTyping({text: input, before, stored, error});
   }
 
   return {
@@ -25,40 +28,41 @@ function useNumberField({value, show, read, store}) {
     // An empty field is on its way to a number until the member leaves it or ticks.
     error: typing && (typing.text !== '' || typing.isLeft) ? typing.error : undefined,
     type,
-    put(next) {
-      store(next);
-      setTyping(null);
-    },
+    step: useCallback(
+      direction => {
+        store(stepped(direction));
+        setTyping(null);
+      },
+      [store, stepped],
+    ),
     /** Ends the typing, and says whether the field holds a number. */
     settle() {
       const {error} = read(text);
-      setTyping(error ? {text, before: value, error, isLeft: true} : null);
+      setTyping(error ? {text, before: value, stored: value, error, isLeft: true} : null);
       return !error;
     },
   };
 }
 
-export function useSetFields({set, exercise, units, editor}) {
-  const weight = useNumberField({
-    value: set.weightKg,
-    show: kg => inUnits(kg, units),
-    read: text => readWeight(text, units),
-    store: kg => editor.change(workout => changeWeight(workout, set.id, kg)),
-  });
-  const reps = useNumberField({
-    value: set.reps,
-    show: count => count,
-    read: readReps,
-    store: count => editor.change(workout => changeReps(workout, set.id, count)),
-  });
-  return {
-    weight: {
-      ...weight,
-      step: direction => weight.put(stepWeight(set.weightKg ?? 0, direction, exercise, units)),
-    },
-    reps: {
-      ...reps,
-      step: direction => reps.put(Math.min(MAX_REPS, Math.max(1, set.reps + direction))),
-    },
-  };
+export function useSetFields({set: {id, weightKg, reps}, exercise, units, editor}) {
+  const numbers = useMemo(
+    () => ({
+      weight: {
+        value: weightKg,
+        show: kg => inUnits(kg, units),
+        read: text => readWeight(text, units),
+        stepped: direction => stepWeight(weightKg ?? 0, direction, exercise, units),
+        store: kg => editor.change(workout => changeWeight(workout, id, kg)),
+      },
+      reps: {
+        value: reps,
+        show: count => count,
+        read: readReps,
+        stepped: direction => Math.min(MAX_REPS, Math.max(1, reps + direction)),
+        store: count => editor.change(workout => changeReps(workout, id, count)),
+      },
+    }),
+    [id, weightKg, reps, exercise, units, editor],
+  );
+  return {weight: useNumberField(numbers.weight), reps: useNumberField(numbers.reps)};
 }
