@@ -11,8 +11,14 @@ function Root() {
   const styles = useStyles();
   const {scheme} = useColors();
   const {started, account} = useSignIn();
+
+  // Android can end the app's window and keep its JavaScript running. The next window takes over
+  // the open account, and has to pass the lock like any other start.
   useEffect(() => {
-    restoreSignIn();
+    if (!useSignIn.getState().started) {
+      restoreSignIn();
+    }
+    return () => useSignIn.setState({isFresh: false});
   }, []);
 
   return (

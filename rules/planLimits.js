@@ -1,4 +1,4 @@
-import {MUSCLE_NAMES, MUSCLES} from './vocabulary.js';
+import {MUSCLE_NAMES, MUSCLES, counted} from './vocabulary.js';
 
 /** A member's self-build limits until a coach sets them. */
 export const DEFAULT_LIMITS = {
@@ -9,7 +9,6 @@ export const DEFAULT_LIMITS = {
   restSecMax: 240,
 };
 
-const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 const muscleName = muscle => MUSCLE_NAMES[muscle].toLowerCase();
 
 // By limit: what is wrong with a plan item, or a falsy value.

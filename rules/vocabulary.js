@@ -71,3 +71,6 @@ export const TROPHY_NAMES = {
   sessions_50: '50 workouts',
   sessions_100: '100 workouts',
 };
+
+/** "1 set" or "3 sets" */
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {RADIUS, useColors} from '../src/theme';
+import {AlertText} from './AlertText';
 import {Glyph} from './Glyph';
 import {Column, Fill, Row} from './Layout';
 import {Text} from './Text';
@@ -7,14 +8,13 @@ import {Text} from './Text';
 /** A tinted notice within a screen. Children, such as buttons, go below the text. */
 export function Banner({text, icon = 'information-outline', tone = 'link', children}) {
   const backgroundColor = useColors()[`${tone}Tint`];
+  const Message = tone === 'danger' ? AlertText : Text;
   return (
     <Column style={[styles.banner, {backgroundColor}]}>
       <Row gap={10}>
         <Glyph name={icon} size={20} tone={tone} />
         <Fill>
-          <Text variant="label" role={tone === 'danger' ? 'alert' : undefined}>
-            {text}
-          </Text>
+          <Message variant="label">{text}</Message>
         </Fill>
       </Row>
       {children}

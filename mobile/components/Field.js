@@ -1,15 +1,16 @@
 import {TextInput} from 'react-native';
 import {characterCount} from '../../rules/schemas/fields.js';
 import {CONTROL_HEIGHT, FONT, RADIUS, themedStyles, useColors} from '../src/theme';
+import {AlertText} from './AlertText';
 import {Column, Fill, Row} from './Layout';
 import {Text} from './Text';
 import {reportingErrors} from './toast';
 
 export const ErrorText = ({children}) =>
   children ? (
-    <Text variant="detail" tone="danger" role="alert">
+    <AlertText variant="detail" tone="danger">
       {children}
-    </Text>
+    </AlertText>
   ) : null;
 
 /** A bare text input in the theme's colours. */

@@ -5,17 +5,29 @@ import {Row} from './Layout';
 import {Pill} from './Pill';
 import {confirm} from './dialogs';
 
-export const WaitingPill = () => (
+const WaitingPill = () => (
   <Row>
     <Pill tone="warning" icon="cloud-off-outline" text="Waiting to send" />
   </Row>
 );
 
+/** For a row in a list: whether its outbox item, if it has one, is waiting or was refused. */
+export function SendPill({item}) {
+  if (!item?.failure) {
+    return item ? <WaitingPill /> : null;
+  }
+  return (
+    <Row>
+      <Pill tone="danger" icon="alert-circle-outline" text="Not sent" />
+    </Row>
+  );
+}
+
 /** An outbox item's state: waiting, or refused with the reason and Retry, Edit and Discard. */
 export function SendState({item, onEdit}) {
   const {outbox} = useAccount();
   if (!item?.failure) {
-    return item ? <WaitingPill /> : null;
+    return <SendPill item={item} />;
   }
 
   async function discard() {

@@ -7,7 +7,8 @@ export function SwitchRow({title, detail, value, onChange, disabled}) {
   const colors = useColors();
   const toggle = (
     <Switch
-      aria-label={title}
+      // A phone's Switch ignores aria-label.
+      accessibilityLabel={title}
       value={value}
       disabled={disabled}
       onValueChange={isOn => reportingErrors(() => onChange(isOn))}

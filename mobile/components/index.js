@@ -25,7 +25,7 @@ export {Remote} from './Remote';
 export {RequestsButton} from './RequestsButton';
 export {Screen} from './Screen';
 export {Section} from './Section';
-export {SendState, WaitingPill} from './SendState';
+export {SendPill, SendState} from './SendState';
 export {SwitchRow} from './SwitchRow';
 export {Text} from './Text';
 export {Touch} from './Touch';

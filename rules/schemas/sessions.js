@@ -29,7 +29,7 @@ const targetSchema = z.object({
   restSec: orNull(counterSchema('Rest')),
 });
 
-export const setSchema = z.object({
+const setSchema = z.object({
   id: idSchema.optional(),
   exerciseId: idSchema,
   planItemId: orNull(idSchema),

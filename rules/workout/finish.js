@@ -7,19 +7,17 @@ const ABANDONED_AFTER = 180 * MINUTE;
 
 export const loggedSets = workout =>
   workout.blocks.flatMap(({exerciseId, planItemId, substitutedFrom, sets}) =>
-    sets
-      .filter(isDone)
-      .map(({id, reps, weightKg, loggedAt, warmup}, setIndex) => ({
-        id,
-        exerciseId,
-        planItemId,
-        setIndex,
-        reps,
-        weightKg,
-        loggedAt,
-        warmup,
-        substitutedFrom,
-      })),
+    sets.filter(isDone).map(({id, reps, weightKg, loggedAt, warmup}, setIndex) => ({
+      id,
+      exerciseId,
+      planItemId,
+      setIndex,
+      reps,
+      weightKg,
+      loggedAt,
+      warmup,
+      substitutedFrom,
+    })),
   );
 
 const lastActivity = workout =>
@@ -31,7 +29,7 @@ const lastActivity = workout =>
 export const looksAbandoned = (workout, now) => now - lastActivity(workout) > ABANDONED_AFTER;
 
 /** Now, unless the member left long ago: then the workout ended with its last set. */
-export function endOfWorkout(workout, now) {
+function endOfWorkout(workout, now) {
   const last = lastActivity(workout);
   return now - last > LONGEST_PAUSE ? last : Math.max(last, now);
 }

@@ -57,12 +57,12 @@ test('deleting training data needs a connection, and takes the running workout t
   await setOnline(false);
   await press('Settings', 'Delete my training data', 'Delete for good');
   await see(/No connection/);
-  expect(shows(/Resume/)).toBe(true);
+  expect(shows('Back to workout')).toBe(true);
 
   await setOnline(true);
   await press('Delete my training data', 'Delete for good');
   await see('Your training data is deleted');
-  expect(shows(/Resume/)).toBe(false);
+  expect(shows('Back to workout')).toBe(false);
   expect(await member.sync()).toMatchObject({sessions: [], records: [], awards: []});
 
   await press('Scan', 'Add to session');

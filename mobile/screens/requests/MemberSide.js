@@ -1,10 +1,10 @@
 // A thread for the member whose request it is: read from the store, and written through the outbox.
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useEffect} from 'react';
 import {lastPerformance} from '../../../rules/history.js';
 import {reportingErrors} from '../../components';
 import {newId} from '../../src/device/ids';
 import {useDraft} from '../../src/hooks/useDraft';
+import {useInSight} from '../../components/useInSight';
 import {useAccount, useAccountState} from '../../src/store/AccountContext';
 import {selectActivePlan, selectExercises, selectPerformances} from '../../src/store/selectors';
 import {requestSubject} from '../../src/text/requests';
@@ -41,13 +41,12 @@ export function MemberSide({request, navigation}) {
   const count = request.messages.filter(message => !message.queued).length;
   const viewPlan = () => navigation.navigate('Plan');
 
-  useFocusEffect(
-    useCallback(() => {
-      if (unread > 0) {
-        reportingErrors(() => outbox.add('readMark', {requestClientId, count}));
-      }
-    }, [outbox, requestClientId, unread, count]),
-  );
+  const isReading = useInSight() && unread > 0;
+  useEffect(() => {
+    if (isReading) {
+      reportingErrors(() => outbox.add('readMark', {requestClientId, count}));
+    }
+  }, [outbox, requestClientId, isReading, count]);
 
   const context = (
     <ContextCard

@@ -1,4 +1,4 @@
-import {Button, CardList, EmptyState, Pill, Row, Screen, WaitingPill} from '../../components';
+import {Button, CardList, EmptyState, Screen, SendPill} from '../../components';
 import {useAccountState} from '../../src/store/AccountContext';
 import {selectExercises} from '../../src/store/selectors';
 import {lastMessageOf, selectThreads} from '../../src/store/threads';
@@ -6,12 +6,6 @@ import {dayText} from '../../src/text/dates';
 import {requestSubject} from '../../src/text/requests';
 import {RequestCard} from './RequestCard';
 import {StatusPill} from './StatusPill';
-
-const RefusedPill = () => (
-  <Row>
-    <Pill tone="danger" icon="alert-circle-outline" text="Not sent" />
-  </Row>
-);
 
 export function MyRequestsScreen({navigation}) {
   const threads = useAccountState(selectThreads);
@@ -28,7 +22,7 @@ export function MyRequestsScreen({navigation}) {
         unread={thread.unread}
         corner={thread.id && <StatusPill status={thread.status} />}
         onPress={() => navigation.navigate('Thread', {requestId: thread.clientId})}>
-        {thread.queued && (thread.queued.failure ? <RefusedPill /> : <WaitingPill />)}
+        <SendPill item={thread.queued} />
       </RequestCard>
     );
   }

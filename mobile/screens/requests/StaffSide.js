@@ -1,9 +1,9 @@
 // A thread for staff: fetched while it is open and never stored, with the tools to change the plan.
-import {useFocusEffect, useIsFocused} from '@react-navigation/native';
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {diffPlans} from '../../../rules/planDiff.js';
 import {planProblem} from '../../../rules/planForms.js';
 import {Button, ErrorBanner, Remote, Screen, confirm, showToast} from '../../components';
+import {useInSight} from '../../components/useInSight';
 import {useRemote, useRemoteWrite} from '../../src/hooks/useRemote';
 import {planSummary} from '../../src/text/plans';
 import {dotted} from '../../src/text/training';
@@ -55,13 +55,12 @@ function StagedChange({edit: {base, plan, activate}, activePlan, onEdit, onDrop}
 function useMarkRead({id, unread, messages}) {
   const {mutate} = useRemoteWrite((api, count) => api.requests.markRead(id, count));
   const count = messages.length;
-  useFocusEffect(
-    useCallback(() => {
-      if (unread > 0) {
-        mutate(count);
-      }
-    }, [mutate, unread, count]),
-  );
+  const isReading = useInSight() && unread > 0;
+  useEffect(() => {
+    if (isReading) {
+      mutate(count);
+    }
+  }, [mutate, isReading, count]);
 }
 
 function OpenThread({request, loadError, navigation}) {
@@ -159,7 +158,7 @@ function OpenThread({request, loadError, navigation}) {
 
 export function StaffSide({requestId, navigation}) {
   const thread = useRemote(['request', requestId], api => api.requests.get(requestId), {
-    refetchInterval: useIsFocused() && POLL_MS,
+    refetchInterval: useInSight() && POLL_MS,
   });
   return thread.data ? (
     <OpenThread request={thread.data} loadError={thread.error} navigation={navigation} />

@@ -1,11 +1,12 @@
 import {useEffect, useRef, useState} from 'react';
-import {AppState, Linking, StyleSheet} from 'react-native';
+import {Linking, StyleSheet} from 'react-native';
 import {
   Camera,
   VisionCamera,
   useCameraDevice,
   useCameraPermission,
 } from 'react-native-vision-camera';
+import {useInForeground} from './useInForeground';
 import {useQrOutput} from './useQrOutput';
 
 const STATUSES = {authorized: 'granted', 'not-determined': 'ask'};
@@ -30,15 +31,6 @@ export function useCameraAccess() {
     request: requestPermission,
     openSettings: () => Linking.openSettings(),
   };
-}
-
-function useInForeground() {
-  const [state, setState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setState);
-    return () => subscription.remove();
-  }, []);
-  return state === 'active';
 }
 
 /** Fills its parent. The camera sees a code on every frame; `onCode` hears of it once. */

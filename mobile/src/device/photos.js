@@ -1,11 +1,12 @@
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {VisionCamera} from 'react-native-vision-camera';
-import {MAX_SIDE, QUALITY, UNREADABLE} from './photoLimits';
+import {PHOTO_SIDE} from '../../../rules/sizeLimits.js';
+import {QUALITY, UNREADABLE} from './photoLimits';
 
 const OPTIONS = {
   mediaType: 'photo',
-  maxWidth: MAX_SIDE,
-  maxHeight: MAX_SIDE,
+  maxWidth: PHOTO_SIDE,
+  maxHeight: PHOTO_SIDE,
   quality: QUALITY,
   // The picker's file is temporary, and a report may wait days to be sent.
   includeBase64: true,
@@ -32,7 +33,7 @@ export async function pickPhoto(source) {
   }
   const photo = result.assets?.[0];
   // When resizing fails, Android hands back the original.
-  if (!photo?.base64 || Math.max(photo.width, photo.height) > MAX_SIDE) {
+  if (!photo?.base64 || Math.max(photo.width, photo.height) > PHOTO_SIDE) {
     throw new Error(REFUSALS[result.errorCode] ?? UNREADABLE);
   }
   const type = !photo.type || photo.type === 'image/jpg' ? 'image/jpeg' : photo.type;

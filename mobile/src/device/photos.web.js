@@ -1,5 +1,6 @@
 import {base64} from '@scure/base';
-import {MAX_SIDE, QUALITY, UNREADABLE} from './photoLimits';
+import {PHOTO_SIDE} from '../../../rules/sizeLimits.js';
+import {QUALITY, UNREADABLE} from './photoLimits';
 
 function chooseFile(source) {
   const input = Object.assign(document.createElement('input'), {type: 'file', accept: 'image/*'});
@@ -20,7 +21,7 @@ export async function pickPhoto(source) {
   const image = await window.createImageBitmap(file).catch(() => {
     throw new Error(UNREADABLE);
   });
-  const scale = Math.min(1, MAX_SIDE / Math.max(image.width, image.height));
+  const scale = Math.min(1, PHOTO_SIDE / Math.max(image.width, image.height));
   const canvas = document.createElement('canvas');
   canvas.width = Math.max(1, Math.round(image.width * scale));
   canvas.height = Math.max(1, Math.round(image.height * scale));

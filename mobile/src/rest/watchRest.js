@@ -22,7 +22,7 @@ const ALERTS = [
   {kind: 'end', due: 'endsAt', buzz: buzzRestOver, text: 'Rest is over'},
 ];
 
-/** Follows the store until the returned function is called, which also silences the rest. */
+/** Follows the store until `stop({keepAlerts})`, which it returns, is called. */
 export function watchRest(store) {
   let rest = null;
   let nextUp = null;
@@ -81,10 +81,12 @@ export function watchRest(store) {
     isTakenOver ? schedule() : setTimers(),
   );
 
-  return () => {
+  return ({keepAlerts}) => {
     unsubscribe();
     appState.remove();
-    rest = null;
-    schedule();
+    timers.forEach(clearTimeout);
+    if (!keepAlerts) {
+      cancelRestAlerts();
+    }
   };
 }

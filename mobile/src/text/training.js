@@ -1,11 +1,11 @@
 // How training is put into words, the same on every screen.
 import {workSets} from '../../../rules/history.js';
 import {formatWeight, inUnits, roundTo} from '../../../rules/units.js';
-import {EQUIPMENT_NAMES, MUSCLE_NAMES} from '../../../rules/vocabulary.js';
+import {EQUIPMENT_NAMES, MUSCLE_NAMES, counted} from '../../../rules/vocabulary.js';
 
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export {counted};
 
 export const withThousands = number => String(Math.round(number)).replace(/\B(?=(\d{3})+$)/g, ',');
 

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, Column, EmptyState, Screen, WaitingPill, showToast} from '../../../components';
+import {Button, Column, EmptyState, Screen, SendPill, showToast} from '../../../components';
 import {useAccountState} from '../../../src/store/AccountContext';
 import {selectQueuedReports} from '../../../src/store/faults';
 
@@ -25,7 +25,7 @@ export function FaultSentScreen({navigation, route}) {
     <Screen title="Report fault" footer={<Button title="Done" onPress={navigation.goBack} />}>
       <Column style={styles.confirmation}>
         <EmptyState icon="check" title="Thanks for reporting it" text={text} />
-        {item && <WaitingPill />}
+        <SendPill item={item} />
       </Column>
     </Screen>
   );

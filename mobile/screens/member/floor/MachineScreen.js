@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {openSets} from '../../../../rules/workout/blocks.js';
-import {substituteExercise} from '../../../../rules/workout/exercises.js';
+import {focusBlock, substituteExercise} from '../../../../rules/workout/exercises.js';
 import {MUSCLE_NAMES} from '../../../../rules/vocabulary.js';
 import {
   Banner,
@@ -48,15 +48,22 @@ export function MachineScreen({navigation, route}) {
 
   const toWorkout = () => navigation.navigate('Workout', undefined, {pop: true});
 
+  const openBlockOf = exerciseId =>
+    openBlocks(store.getState().workout).find(block => block.exerciseId === exerciseId);
+
+  /** An exercise that the workout still has ahead is opened, with its targets, and not added again. */
   function add(exerciseId) {
-    training.addExercise(exerciseId);
+    const ahead = openBlockOf(exerciseId);
+    if (ahead) {
+      training.workout.change(workout => focusBlock(workout, ahead.id));
+    } else {
+      training.addExercise(exerciseId);
+    }
     toWorkout();
   }
 
   function doInstead(exerciseId) {
-    const busy = openBlocks(store.getState().workout).find(
-      block => block.exerciseId === exercise.id,
-    );
+    const busy = openBlockOf(exercise.id);
     if (busy) {
       training.workout.change((workout, context) =>
         substituteExercise(workout, busy.id, exerciseId, context),

@@ -1,9 +1,8 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {machineForCode, machineForNumber} from '../../../../rules/qrCodes.js';
 import {Button, ErrorBanner, Field, RequestsButton, Screen} from '../../../components';
-import {useCover} from '../../../components/cover';
+import {useInSight} from '../../../components/useInSight';
 import {useAccountState} from '../../../src/store/AccountContext';
 import {selectMachines} from '../../../src/store/selectors';
 import {Viewfinder} from './Viewfinder';
@@ -13,8 +12,7 @@ const NOT_LOADED = "Your gym's machines are not on this phone yet. Connect once 
 export function ScanScreen({navigation}) {
   const machines = useAccountState(selectMachines);
   const isLoaded = useAccountState(state => state.cursor !== null || state.machines.length > 0);
-  const isFocused = useIsFocused();
-  const isCovered = useCover(state => state.cover !== null);
+  const isInSight = useInSight();
   const [number, setNumber] = useState('');
   const [miss, setMiss] = useState(null);
 
@@ -60,7 +58,7 @@ export function ScanScreen({navigation}) {
   return (
     <Screen title="Scan" right={<RequestsButton />} footer={byNumber}>
       <ErrorBanner error={miss?.from === 'code' && miss} />
-      <Viewfinder active={isFocused && !isCovered} onCode={openCode} />
+      <Viewfinder active={isInSight} onCode={openCode} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {sessionTotals} from '../../../../rules/history.js';
 import {inUnits} from '../../../../rules/units.js';
-import {ListRow, Pill, Row, WaitingPill} from '../../../components';
+import {ListRow, SendPill} from '../../../components';
 import {useAccountState} from '../../../src/store/AccountContext';
 import {selectExercises, selectQueuedSession, selectUnits} from '../../../src/store/selectors';
 import {dayText} from '../../../src/text/dates';
@@ -19,12 +19,7 @@ export const SessionRow = memo(function SessionRow({session}) {
       title={sessionTitle(session)}
       detail={dotted(dayText(session.startedAt), `${minutes} min`, counted(sets, 'set'), volume)}
       onPress={() => navigation.navigate('Session', {session})}>
-      {queued && !queued.failure && <WaitingPill />}
-      {queued?.failure && (
-        <Row>
-          <Pill tone="danger" icon="alert-circle-outline" text="Not sent" />
-        </Row>
-      )}
+      <SendPill item={queued} />
     </ListRow>
   );
 });

@@ -3,6 +3,7 @@ import {groupSets} from '../../../../rules/history.js';
 import {Banner, Button, Column, SendState, Text} from '../../../components';
 import {useAccount, useAccountState} from '../../../src/store/AccountContext';
 import {selectExercises, selectUnits} from '../../../src/store/selectors';
+import {exerciseName} from '../../../src/text/plans';
 import {setsText} from '../../../src/text/training';
 
 /** Returns `edit(session)`. */
@@ -21,7 +22,7 @@ function Conflict({item, session}) {
   const units = useAccountState(selectUnits);
   const linesOf = copy => [
     ...groupSets(copy).map(
-      ({exerciseId, sets}) => `${exercises.get(exerciseId).name}: ${setsText(sets, units)}`,
+      ({exerciseId, sets}) => `${exerciseName(exercises, exerciseId)}: ${setsText(sets, units)}`,
     ),
     ...(copy.note ? [copy.note] : []),
   ];

@@ -4,7 +4,6 @@ import {nextDay} from '../../../../rules/nextDay.js';
 import {
   Button,
   EmptyState,
-  Loading,
   RequestsButton,
   Row,
   Screen,
@@ -14,24 +13,10 @@ import {
 import {useAccount, useAccountState} from '../../../src/store/AccountContext';
 import {selectActivePlan, selectPerformances} from '../../../src/store/selectors';
 import {counted} from '../../../src/text/training';
+import {FirstSync} from '../FirstSync';
 import {DayPreview} from './DayPreview';
 import {TodayNotices} from './TodayNotices';
 import {WeekCard} from './WeekCard';
-
-function FirstSync() {
-  const {sync} = useAccount();
-  const error = useAccountState(state => state.syncError);
-  return error ? (
-    <EmptyState
-      icon="cloud-off-outline"
-      title="Your training has not arrived yet"
-      text={error}
-      action={{title: 'Try again', onPress: sync.now}}
-    />
-  ) : (
-    <Loading />
-  );
-}
 
 function NoPlan({navigation}) {
   const asked = useAccountState(state =>
@@ -90,11 +75,7 @@ export function TodayScreen({navigation}) {
     );
 
   if (!isCached) {
-    return (
-      <Screen title="Today">
-        <FirstSync />
-      </Screen>
-    );
+    return <FirstSync title="Today" />;
   }
   return (
     <Screen
