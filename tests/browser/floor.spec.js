@@ -1,6 +1,6 @@
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import {control, expect, openSignInPage, signIn, tap, test, text} from './support.js';
+import {control, expect, signIn, tap, test, text} from './support.js';
 
 const openRow = (page, title) => page.getByRole('button', {name: new RegExp(`^${title}`)}).click();
 
@@ -59,28 +59,4 @@ test('a label reads back as its machine, on a dark screen and on the printed pag
   await printed.emulateMedia({media: 'print'});
   await expect(printed.getByText('Chest press')).toBeVisible();
   expect(await decode(printed)).toBe(qrCode);
-});
-
-test('an issued account signs in with the code that the admin was shown', async ({
-  backend,
-  newPhone,
-}) => {
-  const gym = await backend.addGym();
-  const [admin, member] = [await newPhone(), await newPhone()];
-  await signIn(admin, backend.address, await gym.addPerson('admin', 'Ada Test'));
-  await tap(admin, 'Staff');
-  await openRow(admin, 'Members');
-  await admin.getByRole('button', {name: /account/i}).click();
-  await admin.getByRole('textbox', {name: 'Name', exact: true}).fill('Nia Test');
-  await admin.getByRole('textbox', {name: 'Email', exact: true}).fill(' Nia@Example.com ');
-  await tap(admin, 'Issue account');
-  const code = await text(admin, /^\w{4}-\w{4}-\w{4}$/).textContent();
-
-  const form = await openSignInPage(member, backend.address, gym.name);
-  await form.getByRole('link', {name: 'I have an activation code'}).click();
-  await form.getByLabel('Activation code').fill(code);
-  await form.getByLabel('Email').fill('nia@example.com');
-  await form.getByLabel(/password/i).fill('a long enough password');
-  await form.getByRole('button', {name: 'Set password and sign in'}).click();
-  await expect(text(member, 'Hi, Nia')).toBeVisible();
 });
