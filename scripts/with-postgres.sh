@@ -22,10 +22,12 @@ as_owner() (
 if ((EUID == 0)); then chown postgres "$cluster"; fi
 
 remove_cluster() {
+  trap '' INT TERM
   as_owner pg_ctl stop --pgdata data --mode immediate --silent || true
   rm -rf "$cluster"
 }
 trap remove_cluster EXIT
+trap 'exit 1' INT TERM
 
 as_owner initdb data --username postgres --auth trust --encoding UTF8 --no-locale --no-sync >/dev/null
 as_owner pg_ctl start --pgdata data --log log --silent \
