@@ -71,16 +71,15 @@ export async function progressOf(db, memberId, exerciseId, exercises) {
 /** Of the sessions before a time: the last with an exercise, and all that reach one of its bests. */
 export const standoutLogs = prepared((db, {memberId, exerciseId, before}) => {
   const logs = logsOf(db, memberId, exerciseId).where('startedAt', '<', before);
-  const bests = logs.select(eb => RECORD_KINDS.map(kind => eb.fn.max(kind).as(kind)));
-  const reaches = (eb, kind) =>
-    eb(`setLogs.${kind}`, '=', eb.ref(`bests.${kind}`)).and(`bests.${kind}`, '>', 0);
+  // Subqueries run once. Joined instead, PostgreSQL may work out the bests again for every row.
+  const reachesBest = (eb, kind) =>
+    eb(kind, '>', 0).and(kind, '=', logs.select(eb.fn.max(kind).as('best')));
   return logs
-    .crossJoin(bests.as('bests'))
     .select('sessionClientId')
     .where(eb =>
       eb.or([
         eb('sessionClientId', '=', latestOf(logs)),
-        ...RECORD_KINDS.map(kind => reaches(eb, kind)),
+        ...RECORD_KINDS.map(kind => reachesBest(eb, kind)),
       ]),
     );
 });
