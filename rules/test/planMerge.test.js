@@ -41,17 +41,22 @@ test('a weight never lands on an exercise that it was not meant for', () => {
   assert.deepEqual(kinds(conflicts), ['item_swapped']);
 });
 
-test('an edit beats a removal from either side, and the removal is listed', () => {
+test('an edit against a removal is a conflict that can be settled either way', () => {
   const removals = {
     item_removed: (_, {upper}) => upper.items.shift(),
     day_removed: plan => plan.days.pop(),
   };
   const edit = setPress({sets: 5});
   for (const [kind, removal] of Object.entries(removals)) {
-    for (const {plan, conflicts} of [merge(edit, removal), merge(removal, edit)]) {
-      assert.deepEqual(diffPlans(editedPlan(edit), plan), []);
-      assert.deepEqual(kinds(conflicts), [kind]);
+    for (const [mine, theirs] of [
+      [edit, removal],
+      [removal, edit],
+    ]) {
+      const {plan, passedOver} = merge(mine, theirs);
+      assert.deepEqual(diffPlans(editedPlan(mine), plan), []);
+      assert.deepEqual(diffPlans(editedPlan(theirs), passedOver), []);
     }
+    assert.deepEqual(kinds(merge(edit, removal).conflicts), [kind]);
   }
 });
 
@@ -83,14 +88,17 @@ test('an edit comes through whole when the other side changed nothing, or the sa
   fc.assert(property, RUNS);
 });
 
-test('all that I wrote is in the plan, and all that they wrote is in it or in the conflicts', () => {
+test('all that I wrote is in the plan settled my way, and all that they wrote in the other', () => {
   const writtenBy = (author, value) =>
     JSON.stringify(value).match(new RegExp(`${author}-\\d`, 'g')) ?? [];
   const property = fc.property(anyEditBy('me'), anyEditBy('them'), (mine, theirs) => {
     const merged = mergePlans(samplePlan(), mine, theirs);
     const lost = (author, side, kept) =>
       writtenBy(author, side).filter(text => !writtenBy(author, kept).includes(text));
-    assert.deepEqual([...lost('me', mine, merged.plan), ...lost('them', theirs, merged)], []);
+    assert.deepEqual(
+      [...lost('me', mine, merged.plan), ...lost('them', theirs, merged.passedOver)],
+      [],
+    );
 
     const items = merged.plan.days.flatMap(day => day.items);
     assert.equal(new Set(ids(items)).size, items.length);
