@@ -1,23 +1,26 @@
 import {useMemo, useState} from 'react';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {LineChart} from 'react-native-gifted-charts';
 import {axisTicks} from '../../../../rules/chartSeries.js';
 import {DAY_MS} from '../../../../rules/weeks.js';
 import {Column, Row, Text} from '../../../components';
 import {axisDateText, dayText} from '../../../src/text/dates';
 import {withThousands} from '../../../src/text/training';
-import {FONT, themedStyles, useColors} from '../../../src/theme';
+import {COLUMN_WIDTH, FONT, GUTTER, themedStyles, useColors} from '../../../src/theme';
 
 const HEIGHT = 180;
 const AXIS_WIDTH = 46;
 const INSET = 8;
+// The padding of the screen and of the card, and the card's border, on both sides.
+const SIDE_MARGINS = 2 * (2 * GUTTER + 1);
 const MOST_DOTS = 40;
 
 /** Two or more `{time, value}` points on a true time axis. A touch reads out the nearest. */
 export function TrendChart({points, title, unit}) {
   const styles = useStyles();
   const colors = useColors();
-  const [width, setWidth] = useState(0);
+  // Worked out and not measured, so that the chart is there in the screen's first frame.
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - SIDE_MARGINS;
   const [touched, setTouched] = useState(null);
 
   const [first, last] = [points[0], points[points.length - 1]];
@@ -77,10 +80,9 @@ export function TrendChart({points, title, unit}) {
         accessible
         role="img"
         aria-label={`${title}, from ${valueText(first)} (${dayText(first.time)}) to ${valueText(last)} (${dayText(last.time)})`}
-        style={styles.plot}
-        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
-        {width > 0 && chart}
-        {width > 0 && <View style={[styles.cursor, {left: AXIS_WIDTH + INSET + xOf(shown)}]} />}
+        style={styles.plot}>
+        {chart}
+        <View style={[styles.cursor, {left: AXIS_WIDTH + INSET + xOf(shown)}]} />
         <View
           style={styles.touchArea}
           onStartShouldSetResponder={() => true}

@@ -9,6 +9,7 @@ import {
   Card,
   Column,
   EmptyState,
+  Later,
   Row,
   Text,
   askForText,
@@ -102,7 +103,6 @@ export function WorkoutEditor({workout, editor, header, children}) {
     const shared = {block, exercise: exercises.get(block.exerciseId), units, editor};
     return block === open ? (
       <ExerciseCard
-        key={block.id}
         {...shared}
         selectedSetId={selectedId}
         records={records}
@@ -110,11 +110,7 @@ export function WorkoutEditor({workout, editor, header, children}) {
         isRunning={isRunning}
       />
     ) : (
-      <ClosedCard
-        key={block.id}
-        {...shared}
-        hasRecord={block.sets.some(set => records.has(set.id))}
-      />
+      <ClosedCard {...shared} hasRecord={block.sets.some(set => records.has(set.id))} />
     );
   }
 
@@ -122,9 +118,19 @@ export function WorkoutEditor({workout, editor, header, children}) {
     <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
       <Column ref={contentRef} collapsable={false} gap={10} style={styles.content}>
         {header}
-        {workout.blocks.map(cardOf)}
-        <WorkoutActions note={workout.note} editor={editor} isEmpty={workout.blocks.length === 0} />
-        {children}
+        {workout.blocks.map((block, position) => (
+          <Later key={block.id} unless={position <= workout.blocks.indexOf(open) + 2}>
+            {cardOf(block)}
+          </Later>
+        ))}
+        <Later unless={workout.blocks.length < 3}>
+          <WorkoutActions
+            note={workout.note}
+            editor={editor}
+            isEmpty={workout.blocks.length === 0}
+          />
+          {children}
+        </Later>
       </Column>
     </ScrollView>
   );
