@@ -47,7 +47,7 @@ function invalidInput([{instancePath, message}]) {
   return Object.assign(refusal, {field});
 }
 
-export function asRefusal(error) {
+function asRefusal(error) {
   if (error instanceof Refusal) {
     return error;
   }

@@ -20,7 +20,7 @@ import {closeSheet, showSheet} from './sheet';
 // Until the list is scrolled it holds only what a tall phone can show.
 const SCREENFUL = 14;
 
-const selectSearch = createSelector(
+export const selectExerciseSearch = createSelector(
   [state => state.exercises, selectMachines],
   (exercises, machines) => {
     const choices = exercises
@@ -52,7 +52,7 @@ const Choice = memo(function Choice({exercise, checked, isSuggested, onPress}) {
 });
 
 function ExercisePicker({several, suggestedIds = [], muscles = MUSCLES, onPick}) {
-  const search = useAccountState(selectSearch);
+  const search = useAccountState(selectExerciseSearch);
   const [query, setQuery] = useState('');
   const [muscle, setMuscle] = useState('all');
   const [length, setLength] = useState(SCREENFUL);

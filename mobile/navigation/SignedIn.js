@@ -16,6 +16,7 @@ import {ScreenStack} from './ScreenStack';
 import {Tabs} from './Tabs';
 import {ALL_SCREENS} from './routes';
 import {useNotices} from './useNotices';
+import {useWarmSelectors} from './useWarmSelectors';
 
 const SCREENS = {Tabs, ...ALL_SCREENS};
 
@@ -31,6 +32,7 @@ export function SignedIn({account}) {
   const [initialState] = useState(() => whereToResume(account.store.getState()));
   useSyncWhileOpen(account.sync);
   useNotices(account, navigation);
+  useWarmSelectors(account.store);
   useEffect(() => {
     const stop = watchRest(account.store);
     // Signing out silences a rest. Android ending the app's window does not.

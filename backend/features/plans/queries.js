@@ -42,7 +42,7 @@ export const findPlanRow = (db, memberId, id) =>
   plansOf(db, memberId).where('plans.id', '=', id).executeTakeFirst();
 
 /** A coach's draft is not the member's to see yet. */
-export const isShownToMember = row => row.status !== 'draft' || row.authorId === row.memberId;
+const isShownToMember = row => row.status !== 'draft' || row.authorId === row.memberId;
 
 /** Two members' phones could make the same id; the older plan keeps it among staff. */
 export async function planRowFor(db, actor, id) {
