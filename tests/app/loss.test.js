@@ -73,7 +73,7 @@ test('a crash in the workout screen offers a way back, with the workout whole', 
   await press('Start workout', 'Log set 1');
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
   const crash = jest
-    .spyOn(require('../../mobile/screens/member/workout/RestDock'), 'RestDock')
+    .spyOn(require('../../mobile/screens/member/workout/ExerciseCard'), 'ExerciseCard')
     .mockImplementation(() => {
       throw new Error('A fault in this screen');
     });

@@ -17,11 +17,17 @@ export const see = async (text, options) =>
 export const shows = text => screen().queryAllByText(text).length > 0;
 export const gone = text => eventually(() => expect(screen().queryAllByText(text)).toHaveLength(0));
 
-/** The control with this label or text. Of several, the last: a sheet's comes after the screen's. */
+/** What a person can reach: the open sheet, else the screen. */
+function inReach() {
+  const sheet = screen().UNSAFE_queryByType(require('react-native').Modal);
+  return sheet && !library.isHiddenFromAccessibility(sheet) ? library.within(sheet) : screen();
+}
+
+/** The control in reach with this label or text. Of several, the last. */
 export async function control(name) {
   return eventually(() => {
-    const labelled = screen().queryAllByLabelText(name);
-    return (labelled.length > 0 ? labelled : screen().getAllByText(name)).at(-1);
+    const labelled = inReach().queryAllByLabelText(name);
+    return (labelled.length > 0 ? labelled : inReach().getAllByText(name)).at(-1);
   });
 }
 
