@@ -47,3 +47,6 @@ export function createSearch(items, textOf) {
     );
   };
 }
+
+/** The order in which a catalogue is listed before anything is typed. */
+export const byName = (a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1);

@@ -1,7 +1,7 @@
 import {memo, useCallback, useMemo, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {createSelector} from 'reselect';
-import {createSearch} from '../../rules/search.js';
+import {byName, createSearch} from '../../rules/search.js';
 import {MUSCLES, MUSCLE_NAMES} from '../../rules/vocabulary.js';
 import {useAccountState} from '../src/store/AccountContext';
 import {selectMachines} from '../src/store/selectors';
@@ -26,7 +26,7 @@ export const selectExerciseSearch = createSelector(
     const choices = exercises
       .filter(exercise => exercise.active)
       .map(exercise => ({...exercise, detail: exerciseDetail(exercise, machines)}))
-      .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+      .sort(byName);
     return createSearch(
       choices,
       ({name, detail, machineId}) => `${name} ${detail} ${machines.get(machineId)?.name ?? ''}`,

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {createSearch} from '../../../../rules/search.js';
+import {byName, createSearch} from '../../../../rules/search.js';
 import {
   Button,
   Card,
@@ -32,7 +32,7 @@ const KINDS = {
     noun: 'exercise',
     editor: id => ['EditExercise', {exerciseId: id}],
     detail: exerciseDetail,
-    order: (a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1),
+    order: byName,
   },
 };
 const KIND_NAMES = {machines: 'Machines', exercises: 'Exercises'};
